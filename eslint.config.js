@@ -1,0 +1,126 @@
+import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const MOBILE = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
+const EXTENSIONS = ['.js', '.jsx', '.ios.js', '.android.js', '.ios.jsx', '.android.jsx', '.json'];
+
+/** Zones that let each folder import only from those after it in the list. */
+const oneWay = (root, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${root}/${above}`),
+  }));
+
+const importZones = [
+  { target: 'packages/domain', from: 'apps' },
+  { target: MOBILE, from: ['apps/server', 'apps/admin'] },
+  { target: 'apps/admin', from: ['apps/server', 'apps/mobile'] },
+  { target: 'apps/server', from: ['apps/mobile', 'apps/admin'] },
+  ...oneWay(MOBILE, ['navigation', 'screens', 'hooks', 'services', 'platform']),
+  {
+    target: [`${MOBILE}/components`, `${MOBILE}/helpers`],
+    from: ['navigation', 'screens', 'providers', 'services'].map((name) => `${MOBILE}/${name}`),
+    message: 'Components and helpers take their data as arguments.',
+  },
+  { target: `${MOBILE}/screens`, from: `${MOBILE}/services`, message: 'Go through a hook.' },
+  ...oneWay(SERVER, ['commands', 'demo', 'features', 'http', 'db']),
+  ...oneWay(`${SERVER}/features`, [
+    'deletion',
+    'rankings',
+    'tournaments',
+    'rounds',
+    'reservations',
+    'payments',
+  ]),
+  { target: `${SERVER}/gateways`, from: `${SERVER}/features` },
+  { target: [`${SERVER}/app.js`, `${SERVER}/commands/serve.js`], from: `${SERVER}/demo` },
+];
+
+const NATIVE_MODULES = [
+  'expo-*',
+  '@react-native-*/*',
+  'react-native-android-widget',
+  'react-native-maps',
+  'react-native-share',
+  'react-native-view-shot',
+];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'apps/mobile/{android,ios}/', 'test-results/', '.data/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,cjs,mjs}'],
+    languageOptions: {
+      ecmaVersion: 'latest',
+      globals: globals.node,
+      parserOptions: { ecmaFeatures: { jsx: true } },
+    },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.js', '.jsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
+    },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import-x/named': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+      'import-x/no-unresolved': 'error',
+    },
+  },
+  {
+    files: ['packages/domain/src/**/*.js', `${SERVER}/features/**/*.js`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Take the time as an argument or from the injected clock.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/{mobile,admin}/**/*.{js,jsx}'],
+    languageOptions: { globals: { ...globals.browser, __DEV__: 'readonly' } },
+    plugins: { react, 'react-hooks': reactHooks },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: [`${MOBILE}/**/*.{js,jsx}`],
+    ignores: [`${MOBILE}/platform/**`, `${MOBILE}/theme/**`],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: NATIVE_MODULES, message: 'Only platform/ touches native modules.' }],
+          paths: [{ name: 'react-native', importNames: ['Alert', 'Linking', 'Share'] }],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use the theme.' },
+      ],
+    },
+  },
+  { files: ['apps/mobile/tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
+];
