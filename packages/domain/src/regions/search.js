@@ -75,11 +75,7 @@ function matches(words) {
 }
 
 const namesIn = (entries, script) =>
-  entries.flatMap((entry) =>
-    allKeys()
-      .get(entry)
-      [script].map(({ text }) => text),
-  );
+  entries.flatMap((entry) => allKeys().get(entry)[script]).map(({ text }) => text);
 
 /** The known names nearest to a mistyped word, as words. */
 function respellings({ script, text }) {
