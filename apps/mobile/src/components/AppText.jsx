@@ -1,0 +1,19 @@
+import { Text } from 'react-native';
+import { flowStyles, toneStyles, variantStyles } from '../styles/text.styles';
+
+/** All text. `variant` is a key of `textStyles` and `tone` a key of `toneStyles`. */
+export function AppText({ variant = 'body', tone = 'ink', center, style, ...props }) {
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      style={[
+        flowStyles.wrapping,
+        variantStyles[variant],
+        toneStyles[tone],
+        center && flowStyles.center,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

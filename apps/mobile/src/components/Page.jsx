@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { layoutStyles } from '../styles/layout.styles';
+import { pageStyles as styles } from '../styles/page.styles';
+import { space } from '../theme/tokens';
+import { PageHeader } from './PageHeader';
+
+/**
+ * The scaffold of every screen: header, scrolling body and bottom bar, clear of the safe areas and
+ * the keyboard. `scroll={false}` leaves scrolling to a list or map; `onBack={null}` hides Back.
+ */
+export function Page({
+  tab,
+  title,
+  action,
+  steps,
+  onBack,
+  footer,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  testID,
+  children,
+}) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  // The tab bar already clears the home indicator.
+  const bottomInset = tab ? 0 : insets.bottom;
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+      <PageHeader
+        tab={tab}
+        title={title}
+        action={action}
+        steps={steps}
+        onBack={onBack === undefined ? () => navigation.goBack() : onBack}
+      />
+      <View style={[layoutStyles.fill, !footer && { paddingBottom: bottomInset }]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            contentContainerStyle={[styles.content, tab && styles.tabContent]}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...pull} />}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer && (
+        <View style={[styles.bottomBar, { paddingBottom: Math.max(bottomInset, space.md) }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { controlStyles as styles } from '../styles/controls.styles';
+import { layoutStyles } from '../styles/layout.styles';
+import { AppText } from './AppText';
+
+/** A field under a label that stays in view, with its error or hint beneath. */
+export function TextField({ label, error, hint, style, ...props }) {
+  return (
+    <View style={[layoutStyles.tightStack, style]}>
+      <AppText variant="label" tone="secondary" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        style={styles.input}
+        contentStyle={styles.inputContent}
+        outlineStyle={styles.inputOutline}
+        {...props}
+      />
+      {error || hint ? (
+        <AppText
+          variant="caption"
+          tone={error ? 'bad' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
+          {error || hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { Snackbar } from 'react-native-paper';
+import { useToastState } from '../hooks/useToast';
+import { frameStyles as styles } from '../styles/frame.styles';
+
+const READING_TIME_MS = 5000;
+
+const hide = () => useToastState.setState({ visible: false });
+
+export function ToastHost() {
+  const { message, visible, serial } = useToastState();
+
+  return (
+    <Snackbar
+      key={serial}
+      testID="toast"
+      visible={visible}
+      duration={READING_TIME_MS}
+      onDismiss={hide}
+      wrapperStyle={styles.toastPosition}
+      style={styles.toast}
+    >
+      {message}
+    </Snackbar>
+  );
+}

@@ -1,0 +1,72 @@
+import { mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { filterVenues } from '../helpers/venueFilter.helper';
+import { useVenueList } from '../hooks/useVenues';
+import { overlayStyles as styles } from '../styles/overlay.styles';
+import { BottomSheet } from './BottomSheet';
+import { EmptyView } from './EmptyView';
+import { OptionRow } from './OptionRow';
+import { QueryView } from './QueryView';
+import { SearchField } from './SearchField';
+
+/** Picks a venue by name or address. With `noneLabel`, it also offers `onSelect(null)`. */
+export function VenuePickerSheet({ title, selectedId, noneLabel, onSelect, ...sheet }) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet scroll={false} title={title ?? t('venuePicker.title')} {...sheet}>
+      <VenueOptions selectedId={selectedId} noneLabel={noneLabel} onSelect={onSelect} />
+    </BottomSheet>
+  );
+}
+
+function VenueOptions({ selectedId, noneLabel, onSelect }) {
+  const { t } = useTranslation();
+  const venues = useVenueList();
+  const [typed, setTyped] = useState('');
+  const matches = filterVenues(venues.data ?? [], typed);
+
+  return (
+    <>
+      <View style={styles.sheetSearch}>
+        <SearchField label={t('venuePicker.search')} value={typed} onChangeText={setTyped} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <QueryView
+          query={venues}
+          isEmpty={() => matches.length === 0}
+          empty={
+            <EmptyView
+              icon={mdiMagnify}
+              title={t('venuePicker.noMatch')}
+              message={t('venuePicker.noMatchHint')}
+            />
+          }
+        >
+          {() => (
+            <View role="radiogroup" aria-label={t('venuePicker.title')}>
+              {noneLabel && !typed && (
+                <OptionRow
+                  title={noneLabel}
+                  selected={!selectedId}
+                  onPress={() => onSelect(null)}
+                />
+              )}
+              {matches.map((venue) => (
+                <OptionRow
+                  key={venue.id}
+                  title={venue.name}
+                  description={venue.address}
+                  selected={venue.id === selectedId}
+                  onPress={() => onSelect(venue)}
+                />
+              ))}
+            </View>
+          )}
+        </QueryView>
+      </ScrollView>
+    </>
+  );
+}

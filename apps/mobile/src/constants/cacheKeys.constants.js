@@ -1,0 +1,46 @@
+/** Every query key. A plain array is also the prefix that invalidates the keys under it. */
+export const cacheKeys = {
+  config: ['config'],
+  account: ['account'],
+
+  venues: ['venues'],
+  venue: (venueId) => ['venue', venueId],
+
+  allAvailability: ['availability'],
+  venueAvailability: (venueId) => ['availability', venueId],
+  availability: (venueId, date, ...options) => ['availability', venueId, date, ...options],
+  calendar: (venueId, ...options) => ['availability', venueId, 'calendar', ...options],
+
+  reservations: ['reservations'],
+  reservationLists: ['reservations', 'list'],
+  reservationList: (view) => ['reservations', 'list', view],
+  reservation: (reservationId) => ['reservations', 'detail', reservationId],
+  cancellations: ['reservations', 'cancellation'],
+  cancellation: (reservationId) => ['reservations', 'cancellation', reservationId],
+
+  payments: ['payments'],
+  paymentList: ['payments', 'list'],
+  payment: (paymentId) => ['payments', 'detail', paymentId],
+
+  courses: ['courses'],
+  rounds: ['rounds'],
+  roundList: ['rounds', 'list'],
+  round: (roundId) => ['rounds', 'detail', roundId],
+  averages: (...scope) => ['rounds', 'averages', ...scope],
+
+  tournaments: ['tournaments'],
+  tournamentList: (...filter) => ['tournaments', 'list', ...filter],
+  tournament: (tournamentId) => ['tournaments', 'detail', tournamentId],
+  allRankings: ['rankings'],
+  rankings: (...filter) => ['rankings', ...filter],
+
+  staff: ['staff'],
+  staffResults: (...scope) => ['staff', 'results', ...scope],
+};
+
+/** Answers that mislead once they are old, or that are about other people, never reach the disk. */
+export const UNPERSISTED_KEYS = [
+  cacheKeys.allAvailability,
+  cacheKeys.cancellations,
+  cacheKeys.staff,
+];

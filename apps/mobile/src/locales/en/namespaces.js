@@ -1,0 +1,14 @@
+export { default as account } from './account.json';
+export { default as booking } from './booking.json';
+export { default as checkout } from './checkout.json';
+export { default as common } from './common.json';
+export { default as directions } from './directions.json';
+export { default as home } from './home.json';
+export { default as map } from './map.json';
+export { default as payments } from './payments.json';
+export { default as reservationDetail } from './reservationDetail.json';
+export { default as reservations } from './reservations.json';
+export { default as scorecard } from './scorecard.json';
+export { default as tournaments } from './tournaments.json';
+export { default as venue } from './venue.json';
+export { default as widget } from './widget.json';

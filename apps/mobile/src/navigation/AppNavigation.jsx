@@ -1,0 +1,56 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../constants/routes.constants';
+import { useAccount, useAccountRefresh } from '../hooks/useAccount';
+import { usePaymentRecovery } from '../hooks/usePaymentRecovery';
+import { useRoundUploads } from '../hooks/useRoundUploads';
+import { OnboardingScreen } from '../screens/Account/OnboardingScreen';
+import { SignInScreen } from '../screens/Account/SignInScreen';
+import { navigationTheme } from '../theme/libraryThemes';
+import { appLinks } from './appLinks';
+import { MainTabs } from './MainTabs';
+import { PUSHED_SCREENS } from './pushedScreens';
+
+const Stack = createNativeStackNavigator();
+
+export const navigatorHandle = createNavigationContainerRef();
+
+/** Work that goes on behind whichever screen is open. */
+function SignedInWork() {
+  useAccountRefresh();
+  usePaymentRecovery();
+  useRoundUploads();
+  return null;
+}
+
+function screensFor(user) {
+  if (!user) return { [ROUTES.SignIn]: SignInScreen };
+  if (!user.nickname) return { [ROUTES.Onboarding]: OnboardingScreen };
+  return { [ROUTES.Tabs]: MainTabs, ...PUSHED_SCREENS };
+}
+
+export function AppNavigation() {
+  const { t } = useTranslation();
+  const user = useAccount();
+  const formatter = (options) => [options?.title, t('appName')].filter(Boolean).join(' · ');
+
+  return (
+    <NavigationContainer
+      ref={navigatorHandle}
+      theme={navigationTheme}
+      linking={appLinks}
+      documentTitle={{ formatter }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {Object.entries(screensFor(user)).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+      {user?.nickname && <SignedInWork />}
+    </NavigationContainer>
+  );
+}

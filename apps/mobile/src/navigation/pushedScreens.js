@@ -1,0 +1,39 @@
+import { ROUTES } from '../constants/routes.constants';
+import { ProfileScreen } from '../screens/Account/ProfileScreen';
+import { BookingScreen } from '../screens/Booking/BookingScreen';
+import { BookingConfirmedScreen } from '../screens/Booking/BookingConfirmedScreen';
+import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
+import { TaxiCardScreen } from '../screens/Directions/TaxiCardScreen';
+import { PaymentsScreen } from '../screens/Payments/PaymentsScreen';
+import { StatementScreen } from '../screens/Payments/StatementScreen';
+import { ChangeReviewScreen } from '../screens/Reservations/ChangeReviewScreen';
+import { ReservationDetailScreen } from '../screens/Reservations/ReservationDetailScreen';
+import { HoleEntryScreen } from '../screens/Scorecard/HoleEntryScreen';
+import { NewRoundScreen } from '../screens/Scorecard/NewRoundScreen';
+import { RoundDetailScreen } from '../screens/Scorecard/RoundDetailScreen';
+import { StaffResultsScreen } from '../screens/Staff/StaffResultsScreen';
+import { StaffScoreEntryScreen } from '../screens/Staff/StaffScoreEntryScreen';
+import { EntryCheckoutScreen } from '../screens/Tournaments/EntryCheckoutScreen';
+import { TournamentDetailScreen } from '../screens/Tournaments/TournamentDetailScreen';
+import { VenueDetailScreen } from '../screens/Venue/VenueDetailScreen';
+
+/** The screens that open over the tabs. */
+export const PUSHED_SCREENS = {
+  [ROUTES.Profile]: ProfileScreen,
+  [ROUTES.Booking]: BookingScreen,
+  [ROUTES.BookingConfirmed]: BookingConfirmedScreen,
+  [ROUTES.Checkout]: CheckoutScreen,
+  [ROUTES.TaxiCard]: TaxiCardScreen,
+  [ROUTES.Payments]: PaymentsScreen,
+  [ROUTES.Statement]: StatementScreen,
+  [ROUTES.ChangeReview]: ChangeReviewScreen,
+  [ROUTES.ReservationDetail]: ReservationDetailScreen,
+  [ROUTES.HoleEntry]: HoleEntryScreen,
+  [ROUTES.NewRound]: NewRoundScreen,
+  [ROUTES.RoundDetail]: RoundDetailScreen,
+  [ROUTES.StaffResults]: StaffResultsScreen,
+  [ROUTES.StaffScoreEntry]: StaffScoreEntryScreen,
+  [ROUTES.EntryCheckout]: EntryCheckoutScreen,
+  [ROUTES.TournamentDetail]: TournamentDetailScreen,
+  [ROUTES.VenueDetail]: VenueDetailScreen,
+};

@@ -1,0 +1,2 @@
+/** Phones take the spoken language from the text itself. */
+export function declareLanguage() {}

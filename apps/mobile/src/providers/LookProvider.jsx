@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { frameStyles as styles } from '../styles/frame.styles';
+import { materialTheme } from '../theme/libraryThemes';
+
+// Paper's `icon` props take SVG paths here, so no icon font ships.
+const settings = {
+  icon: ({ name, size, color }) => <Icon path={name} size={size} color={color} />,
+};
+
+/** Paper's theme, inside the phone-width column so that its dialogs stay in the column too. */
+export function LookProvider({ children }) {
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <View style={styles.column}>
+        <PaperProvider theme={materialTheme} settings={settings}>
+          {children}
+        </PaperProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Page } from '../../components/Page';
+import { RowGroup } from '../../components/RowGroup';
+import { TextField } from '../../components/TextField';
+import { signOut } from '../../hooks/useAccount';
+import { useOnline } from '../../hooks/useOnline';
+import { layoutStyles } from '../../styles/layout.styles';
+import { HomeVenueRow } from './HomeVenueRow';
+import { useNicknameForm } from './useNicknameForm';
+
+export function OnboardingScreen() {
+  const { t } = useTranslation('account');
+  const online = useOnline();
+  const form = useNicknameForm();
+  const [homeVenueId, setHomeVenueId] = useState(null);
+
+  return (
+    <Page
+      title={t('onboarding.title')}
+      onBack={signOut}
+      footer={
+        <Button
+          testID="onboarding-start"
+          label={t('onboarding.start')}
+          busy={form.saving}
+          busyLabel={t('saving')}
+          disabled={!online}
+          onPress={() => form.submit({ homeVenueId })}
+        />
+      }
+    >
+      <AppText variant="heading">{t('onboarding.question')}</AppText>
+      <TextField {...form.field} />
+      <View style={layoutStyles.tightStack}>
+        <RowGroup>
+          <HomeVenueRow venueId={homeVenueId} onChange={setHomeVenueId} />
+        </RowGroup>
+        <AppText variant="caption" tone="muted">
+          {t('homeVenue.hint')}
+        </AppText>
+      </View>
+    </Page>
+  );
+}

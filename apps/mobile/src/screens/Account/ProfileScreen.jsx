@@ -1,0 +1,86 @@
+import { mdiAccount, mdiClipboardCheckOutline, mdiReceiptTextOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { RowGroup } from '../../components/RowGroup';
+import { ROUTES } from '../../constants/routes.constants';
+import { useAccount, useSaveAccount } from '../../hooks/useAccount';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useToast } from '../../hooks/useToast';
+import { APP_VERSION } from '../../platform/appInfo';
+import { accountStyles as styles } from '../../styles/account.styles';
+import { palette } from '../../theme/tokens';
+import { DirectionsPreferenceRow } from '../Directions/DirectionsPreferenceRow';
+import { AverageRow } from '../Scorecard/AverageRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { HomeVenueRow } from './HomeVenueRow';
+import { LanguageRow } from './LanguageRow';
+import { NicknameRow } from './NicknameRow';
+import { SignOutRow } from './SignOutRow';
+
+export function ProfileScreen() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const user = useAccount();
+  const save = useSaveAccount();
+  const toast = useToast();
+  const errorText = useErrorText('account');
+
+  const saveHomeVenue = (homeVenueId) =>
+    save.mutateAsync({ homeVenueId }).catch((error) => {
+      toast(t('homeVenue.notSaved', { reason: errorText(error) }));
+    });
+
+  return (
+    <Page title={t('profile.title')}>
+      <View style={styles.identity}>
+        <View style={styles.avatar}>
+          <Icon path={mdiAccount} size={40} color={palette.accent} />
+        </View>
+        <AppText variant="heading" center>
+          {user.nickname}
+        </AppText>
+        <AppText tone="secondary" center>
+          {user.email ?? t('profile.kakaoAccount')}
+        </AppText>
+      </View>
+      <RowGroup>
+        <NicknameRow />
+        <HomeVenueRow
+          venueId={save.isPending ? save.variables.homeVenueId : user.homeVenueId}
+          onChange={saveHomeVenue}
+        />
+        <AverageRow />
+        <ListRow
+          testID="profile-payments"
+          icon={mdiReceiptTextOutline}
+          title={t('profile.payments')}
+          onPress={() => navigation.navigate(ROUTES.Payments)}
+        />
+        {user.role !== 'player' && (
+          <ListRow
+            testID="profile-staff-results"
+            icon={mdiClipboardCheckOutline}
+            title={t('profile.staffResults')}
+            onPress={() => navigation.navigate(ROUTES.StaffResults)}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <LanguageRow />
+        <DirectionsPreferenceRow />
+      </RowGroup>
+      <RowGroup>
+        <SignOutRow />
+        <DeleteAccountRow />
+      </RowGroup>
+      <AppText variant="caption" tone="muted" center>
+        {t('profile.version', { version: APP_VERSION })}
+      </AppText>
+    </Page>
+  );
+}

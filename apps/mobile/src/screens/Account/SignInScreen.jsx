@@ -1,0 +1,84 @@
+import { mdiChat, mdiEmailOutline, mdiWeb } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useSignIn } from '../../hooks/useSignIn';
+import { LANGUAGE_NAMES } from '../../locales/i18n';
+import { accountStyles as styles } from '../../styles/account.styles';
+import { layoutStyles } from '../../styles/layout.styles';
+import { EmailSignIn } from './EmailSignIn';
+
+export function SignInScreen() {
+  const { t } = useTranslation('account');
+  const errorText = useErrorText('account');
+  const insets = useSafeAreaInsets();
+  const { language, setLanguage } = useLanguage();
+  const signIn = useSignIn();
+  const [emailOpen, setEmailOpen] = useState(false);
+  const busy = Boolean(signIn.running);
+  const otherLanguage = language === 'ko' ? 'en' : 'ko';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.signIn, { paddingTop: insets.top }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.signInContent, { paddingBottom: insets.bottom }]}
+      >
+        <Button
+          compact
+          testID="signin-language"
+          variant="textOnInk"
+          icon={mdiWeb}
+          label={LANGUAGE_NAMES[otherLanguage]}
+          style={styles.languageButton}
+          onPress={() => setLanguage(otherLanguage)}
+        />
+        <View style={styles.brand}>
+          <BrandMark size={emailOpen ? 64 : 112} />
+          <AppText variant="title" tone="onInk" role="heading" center>
+            {t('common:appName')}
+          </AppText>
+          {!emailOpen && (
+            <AppText tone="onInkMuted" center>
+              {t('signIn.tagline')}
+            </AppText>
+          )}
+        </View>
+        <View style={[layoutStyles.stack, styles.signInActions]}>
+          {signIn.error && <Notice tone="bad" message={errorText(signIn.error)} />}
+          <Button
+            testID="signin-kakao"
+            variant="kakao"
+            icon={mdiChat}
+            label={t(signIn.kakaoUsable ? 'signIn.kakao' : 'signIn.kakaoUnavailable')}
+            busy={signIn.running === 'kakao'}
+            busyLabel={t('signIn.signingIn')}
+            disabled={busy || !signIn.kakaoUsable}
+            style={styles.signInButton}
+            onPress={signIn.withKakao}
+          />
+          {emailOpen ? (
+            <EmailSignIn signIn={signIn} />
+          ) : (
+            <Button
+              testID="signin-email"
+              variant="light"
+              icon={mdiEmailOutline}
+              label={t('signIn.email')}
+              disabled={busy}
+              style={styles.signInButton}
+              onPress={() => setEmailOpen(true)}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

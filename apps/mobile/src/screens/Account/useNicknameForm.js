@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSaveAccount } from '../../hooks/useAccount';
+import { useErrorText } from '../../hooks/useErrorText';
+
+/** A nickname field's props and its save, shared by Onboarding and Profile. */
+export function useNicknameForm(initial = '') {
+  const { t } = useTranslation('account');
+  const errorText = useErrorText('account');
+  const save = useSaveAccount();
+  const [typed, setTyped] = useState(initial);
+  const [invalid, setInvalid] = useState(false);
+  const error = invalid ? t('nickname.invalid') : save.error && errorText(save.error);
+
+  function onChangeText(text) {
+    setTyped(text);
+    setInvalid(false);
+    if (save.isError) save.reset();
+  }
+
+  function submit(otherChanges, onSuccess) {
+    const nickname = typed.trim().normalize('NFC');
+    const valid = nickname.length >= 2;
+    setInvalid(!valid);
+    if (valid && !save.isPending) save.mutate({ nickname, ...otherChanges }, { onSuccess });
+  }
+
+  return {
+    submit,
+    saving: save.isPending,
+    field: {
+      testID: 'nickname-field',
+      label: t('nickname.label'),
+      hint: t('nickname.hint'),
+      value: typed,
+      error,
+      onChangeText,
+      autoCapitalize: 'none',
+      autoCorrect: false,
+      maxLength: 60,
+    },
+  };
+}

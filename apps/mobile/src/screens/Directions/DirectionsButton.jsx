@@ -1,0 +1,3 @@
+export function DirectionsButton() {
+  return null;
+}

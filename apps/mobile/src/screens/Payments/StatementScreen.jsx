@@ -1,0 +1,5 @@
+import { Page } from '../../components/Page';
+
+export function StatementScreen() {
+  return <Page title="Statement" />;
+}

@@ -1,0 +1,3 @@
+export function NextReservationSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AverageRow() {
+  return null;
+}

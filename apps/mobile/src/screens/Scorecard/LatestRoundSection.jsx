@@ -1,0 +1,3 @@
+export function LatestRoundSection() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Page } from '../../components/Page';
+
+export function StaffScoreEntryScreen() {
+  return <Page title="StaffScoreEntry" />;
+}

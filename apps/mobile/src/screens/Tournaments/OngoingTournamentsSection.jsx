@@ -1,0 +1,3 @@
+export function OngoingTournamentsSection() {
+  return null;
+}

@@ -1,0 +1,63 @@
+import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { UNPERSISTED_KEYS } from '../constants/cacheKeys.constants';
+import { APP_VERSION } from '../platform/appInfo';
+import { deviceStorage } from '../platform/deviceStorage';
+import { watchConnection } from '../platform/network';
+
+// A booking can be made 30 days ahead, and must still show offline on the day.
+const KEEP_MS = 31 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: Infinity,
+      // A refusal would be repeated, and after a time-out the player has waited long enough.
+      retry: (failures, error) => failures < 1 && error.outcomeUnknown && error.code !== 'timeout',
+    },
+    // A write made offline fails at once; it must not go out later, unwatched.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+for (const key of UNPERSISTED_KEYS) {
+  queryClient.setQueryDefaults(key, { gcTime: 5 * MINUTE_MS, meta: { persist: false } });
+}
+
+const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'server-cache' });
+
+// The default keeps only successful queries, so one failed refresh would erase what was cached.
+const shouldDehydrateQuery = ({ meta, state }) =>
+  meta?.persist !== false && state.data !== undefined && Date.now() - state.dataUpdatedAt < KEEP_MS;
+
+let stopPersisting = () => {};
+
+/** Empties the cache, then restores the stored copy if it is this account's and erases it if not. */
+export async function loadPlayerCache(userId) {
+  stopPersisting();
+  queryClient.clear();
+
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    persister,
+    maxAge: KEEP_MS,
+    buster: `${APP_VERSION}:${userId}`,
+    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+  });
+  stopPersisting = stop;
+  // An unreadable copy is discarded by the library, and the server has everything in it.
+  await restored.catch(() => {});
+}
+
+/** Refreshes stale queries when the app comes to the front or the connection returns. */
+export function followDevice() {
+  onlineManager.setEventListener(watchConnection);
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => appState.remove();
+}

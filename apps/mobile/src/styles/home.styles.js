@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { palette, radius, space } from '../theme/tokens';
+
+export const homeStyles = StyleSheet.create({
+  profileButton: { borderRadius: radius.full, borderColor: palette.hairline },
+  tiles: { gap: space.sm },
+  tileRow: { flexDirection: 'row' },
+  tile: { flex: 1, alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  wideTile: { flexDirection: 'row', alignItems: 'center' },
+  mainTile: { borderColor: palette.ink, backgroundColor: palette.ink },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { palette, radius, space } from '../theme/tokens';
+
+export const stateStyles = StyleSheet.create({
+  message: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
+  },
+  emblem: {
+    padding: space.lg,
+    marginBottom: space.xs,
+    borderRadius: radius.full,
+    backgroundColor: palette.accentTint,
+  },
+  action: { alignSelf: 'center', marginTop: space.sm, paddingHorizontal: space.xl },
+  bone: { borderRadius: radius.badge, backgroundColor: palette.hairline },
+  list: { flexGrow: 1, gap: space.md, padding: space.lg },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { palette, textStyles } from '../theme/tokens';
+
+export const variantStyles = StyleSheet.create(textStyles);
+
+export const toneStyles = StyleSheet.create({
+  ink: { color: palette.ink },
+  secondary: { color: palette.textSecondary },
+  muted: { color: palette.textMuted },
+  accent: { color: palette.accentText },
+  good: { color: palette.good },
+  waiting: { color: palette.waiting },
+  bad: { color: palette.bad },
+  onInk: { color: palette.onInk },
+  onInkMuted: { color: palette.onInkMuted },
+});
+
+export const flowStyles = StyleSheet.create({
+  // Text in a row wraps instead of pushing its neighbours off the screen.
+  wrapping: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+});

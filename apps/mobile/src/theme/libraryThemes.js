@@ -1,0 +1,55 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { palette, textStyles } from './tokens';
+
+const systemFont = (style) => ({ ...style, fontFamily: 'System', letterSpacing: 0 });
+
+export const materialTheme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: palette.ink,
+    onPrimary: palette.onInk,
+    secondary: palette.accentText,
+    secondaryContainer: palette.accentTint,
+    onSecondaryContainer: palette.accentText,
+    background: palette.page,
+    onBackground: palette.ink,
+    surface: palette.card,
+    onSurface: palette.ink,
+    surfaceVariant: palette.fill,
+    onSurfaceVariant: palette.textMuted,
+    outline: palette.outline,
+    outlineVariant: palette.hairline,
+    error: palette.bad,
+    errorContainer: palette.badTint,
+    inverseSurface: palette.ink,
+    inverseOnSurface: palette.onInk,
+    inversePrimary: palette.accent,
+    backdrop: palette.scrim,
+    elevation: {
+      ...MD3LightTheme.colors.elevation,
+      ...Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.card])),
+    },
+  },
+  fonts: configureFonts({
+    config: {
+      default: systemFont({}),
+      bodyLarge: systemFont(textStyles.body),
+      bodyMedium: systemFont(textStyles.body),
+      labelLarge: systemFont(textStyles.label),
+    },
+  }),
+};
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.ink,
+    background: palette.page,
+    card: palette.card,
+    text: palette.ink,
+    border: palette.hairline,
+  },
+};

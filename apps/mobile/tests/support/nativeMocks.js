@@ -1,0 +1,92 @@
+import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => false),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@react-native-community/netinfo', () => {
+  const listeners = new Set();
+  let state = { isConnected: true, isInternetReachable: null };
+  return {
+    configure: jest.fn(),
+    addEventListener(listener) {
+      listeners.add(listener);
+      listener(state);
+      return () => listeners.delete(listener);
+    },
+    emit(next) {
+      state = next;
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
+
+jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config')() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+  };
+});
+
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+  impactAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-location', () => {
+  const denied = async () => ({ status: 'denied', granted: false, canAskAgain: true });
+  return {
+    Accuracy: { Low: 2, Balanced: 3, High: 4 },
+    getForegroundPermissionsAsync: jest.fn(denied),
+    requestForegroundPermissionsAsync: jest.fn(denied),
+    hasServicesEnabledAsync: jest.fn(async () => true),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    getCurrentPositionAsync: jest.fn(),
+  };
+});
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const camera = { animateToRegion: jest.fn(), fitToCoordinates: jest.fn() };
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => camera);
+    return createElement('MapView', props);
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', camera };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///capture.png'),
+  releaseCapture: jest.fn(),
+}));
+
+jest.mock('@react-native-kakao/core', () => ({ initializeKakaoSDK: jest.fn(async () => {}) }));
+jest.mock('@react-native-kakao/user', () => ({ login: jest.fn() }));

@@ -1,0 +1,82 @@
+import { WEEKDAYS } from '@screen-park-golf/domain/time';
+
+/** The fake API's clock: a Wednesday, 10:00 in Korea. */
+export const NOW = '2027-01-06T01:00:00.000Z';
+
+export const aUser = (overrides) => ({
+  id: 'user-1',
+  nickname: '홀인원',
+  homeVenueId: null,
+  role: 'player',
+  venueIds: [],
+  email: 'hong@example.com',
+  createdAt: NOW,
+  ...overrides,
+});
+
+export const aConfig = (overrides) => ({
+  demo: true,
+  kakaoSignIn: 'stand-in',
+  testPayments: true,
+  gateway: 'local',
+  seller: {
+    name: '스크린파크골프',
+    representative: '홍길동',
+    registrationNumber: '000-00-00000',
+    mailOrderNumber: '2027-서울중구-0000',
+    address: '서울 중구 세종대로 110',
+    phone: '02-000-0000',
+  },
+  ...overrides,
+});
+
+/** Open 10:00–22:00 at 6,000 won a half-hour on weekdays, as `GET /venues/:id` gives it. */
+export const aVenue = (overrides) => ({
+  id: 'venue-1',
+  name: '시청점',
+  address: '서울 중구 세종대로 110',
+  lat: 37.5665,
+  lng: 126.978,
+  phone: '02-000-0001',
+  hours: Object.fromEntries(WEEKDAYS.map((day) => [day, ['10:00', '22:00']])),
+  closures: [],
+  kioskEnabled: false,
+  holidayRates: true,
+  floorNote: null,
+  parkingNote: null,
+  entranceNote: null,
+  sample: false,
+  bays: [
+    { id: 'bay-1', name: '1번 타석', status: 'open' },
+    { id: 'bay-2', name: '2번 타석', status: 'open' },
+  ],
+  rates: [
+    { dayType: 'weekday', fromTime: '10:00', toTime: '22:00', pricePer30Min: 6000 },
+    { dayType: 'weekend', fromTime: '10:00', toTime: '22:00', pricePer30Min: 8000 },
+  ],
+  ...overrides,
+});
+
+/** Confirmed, for 90 minutes at 14:00 on the Friday after `NOW`. */
+export const aReservation = (overrides) => ({
+  id: 'reservation-1',
+  code: 'K7M2QX',
+  userId: 'user-1',
+  venueId: 'venue-1',
+  venueName: '시청점',
+  bayId: 'bay-1',
+  bayName: '1번 타석',
+  start: '2027-01-08T05:00:00.000Z',
+  end: '2027-01-08T06:30:00.000Z',
+  durationMin: 90,
+  players: 2,
+  priceKRW: 18000,
+  status: 'confirmed',
+  paymentId: 'payment-1',
+  holdExpiresAt: null,
+  cancelReason: null,
+  pendingChange: null,
+  payments: [],
+  createdAt: NOW,
+  ...overrides,
+});
