@@ -1,0 +1,45 @@
+import { HOUR_MS, toMs } from './time.js';
+
+/** Stored with each payment. Raise it whenever a refund rule changes. */
+export const TERMS_VERSION = '2027-01';
+
+const FULL_REFUND_NOTICE_MS = 24 * HOUR_MS;
+const LAST_CHANGE_NOTICE_MS = 2 * HOUR_MS;
+
+/**
+ * The refund tiers of one booking, most generous first. Each applies up to and including `until`.
+ * @param {{start: Date|string|number, netPaidKRW: number}} booking
+ * @returns {{percent: number, until: number, refundKRW: number}[]}
+ */
+export function refundTiers({ start, netPaidKRW }) {
+  return [
+    { percent: 100, until: toMs(start) - FULL_REFUND_NOTICE_MS, refundKRW: netPaidKRW },
+    {
+      percent: 50,
+      until: toMs(start) - LAST_CHANGE_NOTICE_MS,
+      refundKRW: Math.ceil(netPaidKRW / 2),
+    },
+    { percent: 0, until: toMs(start), refundKRW: 0 },
+  ];
+}
+
+/** What cancelling a paid booking at `now` gives back. */
+export function cancellationRefund(booking, now) {
+  const tier = refundTiers(booking).find(({ until }) => toMs(now) <= until);
+  return { percent: tier?.percent ?? 0, refundKRW: tier?.refundKRW ?? 0 };
+}
+
+/** Whether a booking may still be changed, which is also while cancelling refunds something. */
+export const isChangeable = ({ start }, now) => toMs(start) - toMs(now) >= LAST_CHANGE_NOTICE_MS;
+
+/** Whether two bookings cover the same times, whatever their bays. */
+export const hasSameTimes = (a, b) =>
+  toMs(a.start) === toMs(b.start) && a.durationMin === b.durationMin;
+
+/**
+ * What a change costs: positive to pay, negative to get back.
+ * @param {{start: Date|string, durationMin: number, netPaidKRW: number}} current
+ * @param {{start: Date|string|number, durationMin: number, priceKRW: number}} wanted at today's rates
+ */
+export const changeDifference = (current, wanted) =>
+  hasSameTimes(current, wanted) ? 0 : wanted.priceKRW - current.netPaidKRW;

@@ -1,0 +1,102 @@
+import { minutesOf } from './schedule.js';
+import { DAY_MINUTES, WEEKDAYS, addMinutes, formatTimeOfDay, weekdayOf } from './time.js';
+
+/** Time is sold in half-hour blocks. */
+export const BLOCK_MIN = 30;
+export const DAY_TYPES = ['weekday', 'weekend'];
+
+const BLOCKS_PER_DAY = DAY_MINUTES / BLOCK_MIN;
+
+const dayTypeOfWeekday = (weekday) =>
+  weekday === 'sat' || weekday === 'sun' ? 'weekend' : 'weekday';
+
+/** Which half-hours of the clock (0–47) a range of times touches, wrapping past midnight. */
+function halfHoursOf(range) {
+  const { open, close } = minutesOf(range);
+  const halfHours = [];
+  for (let minute = open; minute < close; minute += BLOCK_MIN) {
+    halfHours.push((minute / BLOCK_MIN) % BLOCKS_PER_DAY);
+  }
+  return halfHours;
+}
+
+/** For each half-hour of the clock, the rates of that day type that cover it. */
+function coverage(rates, dayType) {
+  const covering = Array.from({ length: BLOCKS_PER_DAY }, () => []);
+  for (const rate of rates.filter((candidate) => candidate.dayType === dayType)) {
+    for (const halfHour of halfHoursOf([rate.fromTime, rate.toTime])) covering[halfHour].push(rate);
+  }
+  return covering;
+}
+
+/**
+ * The rate table that applies on a date.
+ * @param {{holidayRates: boolean, holidays: Object<string, string>}} venue holidays by date
+ */
+export const dayTypeOn = (venue, date) =>
+  venue.holidayRates && venue.holidays[date] ? 'weekend' : dayTypeOfWeekday(weekdayOf(date));
+
+/**
+ * The price of each block of an opening day, from its open to its close.
+ * @returns {(number | null)[]} null where no rate covers the block, which is then not for sale
+ */
+export function blockPricesOn(venue, date) {
+  const covering = coverage(venue.rates, dayTypeOn(venue, date));
+  return halfHoursOf(venue.hours[weekdayOf(date)]).map(
+    (halfHour) => covering[halfHour][0]?.pricePer30Min ?? null,
+  );
+}
+
+/**
+ * The first time at which rates overlap, or leave opening hours without a price.
+ * @param {{hours: object, rates: object[], holidayRates?: boolean}} venue
+ * @returns {{problem: 'overlap' | 'gap', dayType: string, time: string} | null}
+ */
+export function findRateProblem({ hours, rates, holidayRates }) {
+  for (const dayType of DAY_TYPES) {
+    const covering = coverage(rates, dayType);
+    const at = (problem, halfHour) => ({
+      problem,
+      dayType,
+      time: formatTimeOfDay(halfHour * BLOCK_MIN),
+    });
+    const overlap = covering.findIndex((found) => found.length > 1);
+    if (overlap >= 0) return at('overlap', overlap);
+
+    // With holiday rates on, any weekday's hours may be sold at weekend rates.
+    const applies = (weekday) =>
+      dayTypeOfWeekday(weekday) === dayType || (holidayRates && dayType === 'weekend');
+    const gap = WEEKDAYS.filter((weekday) => hours[weekday] && applies(weekday))
+      .flatMap((weekday) => halfHoursOf(hours[weekday]))
+      .find((halfHour) => covering[halfHour].length === 0);
+    if (gap !== undefined) return at('gap', gap);
+  }
+  return null;
+}
+
+/** @param {number[]} amounts whole won */
+export const totalOf = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0);
+
+/** Splits a VAT-inclusive total into its supply value and VAT. */
+export function splitVat(totalKRW) {
+  const vatKRW = Math.round(totalKRW / 11);
+  return { supplyKRW: totalKRW - vatKRW, vatKRW };
+}
+
+/**
+ * A booking's price as one line per run of blocks at the same rate.
+ * @param {{start: Date|string|number, blockPrices: number[]}} booking
+ * @returns {{start: number, durationMin: number, pricePer30Min: number, amountKRW: number}[]}
+ */
+export function priceLines({ start, blockPrices }) {
+  const lines = [];
+  blockPrices.forEach((pricePer30Min, index) => {
+    if (lines.at(-1)?.pricePer30Min !== pricePer30Min) {
+      const lineStart = addMinutes(start, index * BLOCK_MIN);
+      lines.push({ start: lineStart, durationMin: 0, pricePer30Min, amountKRW: 0 });
+    }
+    lines.at(-1).durationMin += BLOCK_MIN;
+    lines.at(-1).amountKRW += pricePer30Min;
+  });
+  return lines;
+}

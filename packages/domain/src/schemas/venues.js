@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { isInKorea } from '../geo.js';
+import { DAY_TYPES, findRateProblem } from '../pricing.js';
+import { findOverrunningDay } from '../schedule.js';
+import { WEEKDAYS } from '../time.js';
+import { date, decimal, fromTime, optionalText, text, toTime, won } from './fields.js';
+
+export const BAY_STATUSES = ['open', 'maintenance'];
+
+export const bayInput = z.object({ name: text(30), status: z.enum(BAY_STATUSES).default('open') });
+
+export const venueFields = z.object({
+  name: text(60),
+  address: text(200),
+  lat: decimal,
+  lng: decimal,
+  phone: text(30),
+  hours: z.strictObject(
+    Object.fromEntries(
+      WEEKDAYS.map((weekday) => [weekday, z.tuple([fromTime, toTime]).optional()]),
+    ),
+  ),
+  closures: z
+    .array(z.object({ date, reason: optionalText(100) }))
+    .max(400)
+    .default([]),
+  bays: z.array(bayInput).min(1).max(50),
+  rates: z
+    .array(z.object({ dayType: z.enum(DAY_TYPES), fromTime, toTime, pricePer30Min: won(1) }))
+    .max(96),
+  holidayRates: z.boolean().default(false),
+  kioskEnabled: z.boolean().default(false),
+  floorNote: optionalText(200),
+  parkingNote: optionalText(200),
+  entranceNote: optionalText(200),
+});
+
+const firstRepeat = (values) => values.findIndex((value, index) => values.indexOf(value) < index);
+
+/**
+ * Adds the rules that span a venue's fields. Each issue's `params.problem` names the broken rule,
+ * so that a form can word it in its own language.
+ * @param {z.ZodObject} fields `venueFields`, or an extension of it
+ */
+export const withVenueRules = (fields) =>
+  fields.superRefine(
+    (venue, context) => {
+      const refuse = (path, message, params) =>
+        context.addIssue({ code: 'custom', path, message, params });
+
+      if (!isInKorea(venue)) refuse(['lat'], 'lat and lng must be in Korea', { problem: 'abroad' });
+
+      const weekday = findOverrunningDay(venue.hours);
+      if (weekday) {
+        refuse(['hours', weekday], 'closes after the next day opens', { problem: 'overrun' });
+      }
+
+      const rate = findRateProblem(venue);
+      if (rate) {
+        const fault = rate.problem === 'gap' ? 'leave a gap' : 'overlap';
+        refuse(['rates'], `${rate.dayType} rates ${fault} at ${rate.time}`, rate);
+      }
+
+      for (const [list, field] of [
+        ['bays', 'name'],
+        ['closures', 'date'],
+      ]) {
+        const index = firstRepeat(venue[list].map((item) => item[field]));
+        if (index >= 0) refuse([list, index, field], 'is given twice', { problem: 'repeated' });
+      }
+    },
+    { when: ({ issues }) => issues.length === 0 },
+  );
+
+export const venueInput = withVenueRules(venueFields);

@@ -1,0 +1,175 @@
+import { BOOKING_DAYS_AHEAD, DURATIONS_MIN, endOf } from './booking.js';
+import { BLOCK_MIN, blockPricesOn, totalOf } from './pricing.js';
+import { openingDateOf, openingOn } from './schedule.js';
+import { MINUTE_MS, addDays, koreanDate, toMs } from './time.js';
+
+const BLOCK_MS = BLOCK_MIN * MINUTE_MS;
+const LONGEST_RUN = Math.max(...DURATIONS_MIN) / BLOCK_MIN;
+const NEARLY_FULL_SHARE = 0.25;
+
+function blocksOn(venue, date) {
+  const opening = openingOn(venue, date);
+  if (!opening) return [];
+  return blockPricesOn(venue, date).map((priceKRW, index) => ({
+    start: opening.opensAt + index * BLOCK_MS,
+    priceKRW,
+  }));
+}
+
+/**
+ * The half-hours that a venue sells on an opening day. `following` are the next day's first blocks
+ * where its hours touch this day's: a booking may run into them but not start there.
+ * @param {{hours, closures, rates, holidayRates, holidays}} venue
+ * @returns {{slots: {start: number, priceKRW: number|null}[], following: object[]}}
+ */
+export function planDay(venue, date) {
+  const slots = blocksOn(venue, date);
+  const nextDate = addDays(date, 1);
+  const touches =
+    slots.length > 0 && openingOn(venue, nextDate)?.opensAt === slots.at(-1).start + BLOCK_MS;
+  return { slots, following: touches ? blocksOn(venue, nextDate).slice(0, LONGEST_RUN - 1) : [] };
+}
+
+/** The blocks that a booking from `index` needs, or null if they are not all for sale. */
+function runFrom(blocks, index, durationMin) {
+  const run = blocks.slice(index, index + durationMin / BLOCK_MIN);
+  const whole = run.length * BLOCK_MIN === durationMin;
+  return whole && run.every((block) => block.priceKRW !== null) ? run : null;
+}
+
+/**
+ * The price of each block of a booking, or null unless it lies on the grid inside opening hours.
+ * @param {{start: Date|string|number, durationMin: number}} booking
+ */
+export function blockPricesFor(venue, { start, durationMin }) {
+  const date = openingDateOf(venue, start);
+  if (!date) return null;
+  const { slots, following } = planDay(venue, date);
+  const index = slots.findIndex((slot) => slot.start === toMs(start));
+  const run = index < 0 ? null : runFrom([...slots, ...following], index, durationMin);
+  return run && run.map((block) => block.priceKRW);
+}
+
+/** The last opening day that can be booked at `now`. */
+export const lastBookableDate = (now) => addDays(koreanDate(now), BOOKING_DAYS_AHEAD);
+
+/**
+ * Prices a booking, or says why it cannot be made. Other bookings are not considered.
+ * @returns {{blockPrices: number[], priceKRW: number} | {problem: 'past'|'outside_hours'|'too_far'}}
+ */
+export function quoteBooking(venue, booking, now) {
+  if (toMs(booking.start) <= toMs(now)) return { problem: 'past' };
+  const blockPrices = blockPricesFor(venue, booking);
+  if (!blockPrices) return { problem: 'outside_hours' };
+  if (openingDateOf(venue, booking.start) > lastBookableDate(now)) return { problem: 'too_far' };
+  return { blockPrices, priceKRW: totalOf(blockPrices) };
+}
+
+/** The 31 bookable dates, preceded by yesterday while its hours still have a start after midnight. */
+export function bookableDates(venue, now) {
+  const today = koreanDate(now);
+  const dates = Array.from({ length: BOOKING_DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
+  const yesterday = addDays(today, -1);
+  const { slots, following } = planDay(venue, yesterday);
+  const blocks = [...slots, ...following];
+  const startsLater = slots.some(
+    ({ start }, index) => start > toMs(now) && runFrom(blocks, index, DURATIONS_MIN[0]),
+  );
+  return startsLater ? [yesterday, ...dates] : dates;
+}
+
+/**
+ * A day's plan with, for each block, whether each bay is free (in the order of `bays`).
+ * @param {{slots: object[], following: object[]}} plan from `planDay`
+ * @param {{id: string, status: string}[]} bays
+ * @param {{bayId: string, start: number, end: number}[]} taken epoch milliseconds
+ */
+export function availabilityOf(plan, bays, taken) {
+  const open = bays.map((bay) => bay.status === 'open');
+  const blocks = [...plan.slots, ...plan.following].map(({ start, priceKRW }) => ({
+    start,
+    priceKRW,
+    free: open.slice(),
+  }));
+  const firstStart = blocks[0]?.start;
+  for (const { bayId, start, end } of taken) {
+    const bayIndex = bays.findIndex((bay) => bay.id === bayId);
+    if (bayIndex < 0) continue;
+    const from = Math.max(0, Math.floor((start - firstStart) / BLOCK_MS));
+    const to = Math.min(blocks.length, Math.ceil((end - firstStart) / BLOCK_MS));
+    for (let index = from; index < to; index += 1) blocks[index].free[bayIndex] = false;
+  }
+  const dayLength = plan.slots.length;
+  return { bays, slots: blocks.slice(0, dayLength), following: blocks.slice(dayLength) };
+}
+
+/**
+ * Every start still ahead on a day, for one duration. `too_short` means that closing time comes
+ * too soon, or that the half-hour is free but the time after it is not.
+ * @param {{bays: object[], slots: object[], following: object[]}} availability
+ * @param {object} choice
+ * @param {string} [choice.bayId] leave out for any bay
+ * @param {{bayId: string, start: string, durationMin: number}[]} [choice.movable] counted as free:
+ *   the booking that is being changed
+ * @returns {{start: number, state: 'free'|'taken'|'too_short', freeBayIds: string[],
+ *   blockPrices: number[]|null, priceKRW: number|null}[]}
+ */
+export function startOptions(
+  { bays, slots, following },
+  { durationMin, now, bayId, movable = [] },
+) {
+  const blocks = [...slots, ...following].map((block) => {
+    const start = toMs(block.start);
+    const isMovable = (bay) =>
+      bay.status === 'open' &&
+      movable.some((own) => own.bayId === bay.id && toMs(own.start) <= start && start < endOf(own));
+    const freeBayIds = bays
+      .filter((bay, index) => (!bayId || bay.id === bayId) && (block.free[index] || isMovable(bay)))
+      .map((bay) => bay.id);
+    return { start, priceKRW: block.priceKRW, freeBayIds };
+  });
+
+  return blocks.slice(0, slots.length).flatMap((block, index) => {
+    if (block.start <= toMs(now)) return [];
+    const run = runFrom(blocks, index, durationMin);
+    const freeThroughout = (id) => run?.every((part) => part.freeBayIds.includes(id));
+    const freeBayIds = block.freeBayIds.filter(freeThroughout);
+    const blockPrices = run && run.map((part) => part.priceKRW);
+    const unavailable = block.freeBayIds.length > 0 ? 'too_short' : 'taken';
+    return {
+      start: block.start,
+      state: freeBayIds.length > 0 ? 'free' : unavailable,
+      freeBayIds,
+      blockPrices,
+      priceKRW: blockPrices && totalOf(blockPrices),
+    };
+  });
+}
+
+/**
+ * A day's mark on the date strip, and the longest booking that still fits in it.
+ * @returns {{status: 'free'|'nearly_full'|'full'|'closed', longestFreeMin: number}}
+ */
+export function summariseDay({ bays, slots, following }, now) {
+  const blocks = [...slots, ...following];
+  const shortestRun = DURATIONS_MIN[0] / BLOCK_MIN;
+  const counts = { offered: 0, free: 0, longestRun: 0 };
+  bays.forEach((bay, bayIndex) => {
+    let sellableRun = 0;
+    let freeRun = 0;
+    for (let index = blocks.length - 1; index >= 0 && blocks[index].start > now; index -= 1) {
+      sellableRun = bay.status === 'open' && blocks[index].priceKRW !== null ? sellableRun + 1 : 0;
+      freeRun = sellableRun > 0 && blocks[index].free[bayIndex] ? freeRun + 1 : 0;
+      if (index >= slots.length || sellableRun < shortestRun) continue;
+      counts.offered += 1;
+      if (freeRun < shortestRun) continue;
+      counts.free += 1;
+      counts.longestRun = Math.max(counts.longestRun, freeRun);
+    }
+  });
+  const longestFreeMin = Math.min(counts.longestRun, LONGEST_RUN) * BLOCK_MIN;
+  if (counts.offered === 0) return { status: 'closed', longestFreeMin };
+  if (counts.free === 0) return { status: 'full', longestFreeMin };
+  const nearlyFull = counts.free / counts.offered <= NEARLY_FULL_SHARE;
+  return { status: nearlyFull ? 'nearly_full' : 'free', longestFreeMin };
+}
