@@ -1,0 +1,35 @@
+import pg from 'pg';
+import { COLUMN_PARSERS, kyselyOver } from './kysely.js';
+
+const MAX_PREPARED_STATEMENTS = 500;
+const CONNECT_TIMEOUT_MS = 5000;
+
+const statementNames = new Map();
+
+/** Names each statement, so that a connection parses and plans it once. */
+class PreparingClient extends pg.Client {
+  query(text, values) {
+    if (values.length > 0 && statementNames.size < MAX_PREPARED_STATEMENTS) {
+      if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+    }
+    return super.query({ name: statementNames.get(text), text, values });
+  }
+}
+
+/**
+ * @param {string} url a PostgreSQL connection string
+ * @param {{poolSize?: number}} [options]
+ */
+export function openPostgres(url, { poolSize = 10 } = {}) {
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    max: poolSize,
+    types: { getTypeParser: (type) => COLUMN_PARSERS[type] ?? pg.types.getTypeParser(type) },
+  });
+  // A lost connection fails its query and is replaced. Unheard, its event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return kyselyOver(pool);
+}
