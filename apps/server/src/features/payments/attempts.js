@@ -1,0 +1,105 @@
+import { CAPTURE_GRACE_MS } from '@screen-park-golf/domain/booking';
+import { assertAmountShown, conflict, notFound } from '../../http/errors.js';
+import { askGateway } from './gateway-calls.js';
+import { lockAttempt, objectionTo } from './payable.js';
+import { resolveAttempt } from './resolve.js';
+import { failAttempt, settle } from './settle.js';
+
+const OBJECTIONS = {
+  hold_expired: 'The hold has ended. Nothing was charged.',
+  nothing_due: 'There is nothing to pay.',
+};
+
+/**
+ * Saves a payment attempt for what is due now. No money moves until it is confirmed.
+ * @param {{purpose: string, refId: string, amountKRW: number, termsVersion?: string}} order
+ */
+export async function createAttempt({ payables, clock }, trx, userId, order) {
+  const { purpose, refId, amountKRW } = order;
+  const due = await payables.get(purpose)?.lock(trx, refId);
+  if (due?.userId !== userId) throw notFound(purpose);
+
+  const now = clock.now();
+  const objection = objectionTo({ amountKRW }, due, now);
+  if (objection === 'amount_changed') assertAmountShown(amountKRW, due.hold.amountKRW, 'amountKRW');
+  if (objection) throw conflict(objection, OBJECTIONS[objection] ?? 'It is no longer available.');
+  if (order.termsVersion && order.termsVersion !== due.termsVersion) {
+    throw conflict('terms_changed', 'The refund terms have changed. Update the app to see them.');
+  }
+
+  return trx
+    .insertInto('payments')
+    .values({
+      userId,
+      purpose,
+      refId,
+      amountKRW,
+      venueId: due.venueId,
+      title: due.title,
+      termsVersion: due.termsVersion,
+      holdId: due.hold.id,
+      holdExpiresAt: due.hold.expiresAt,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * The last check before money moves. It lets one capture at a time begin for a hold.
+ * @returns {Promise<{began?: true, rival?: object}>} `rival` is another attempt in capture
+ */
+function beginCapture(ctx, payment) {
+  return ctx.db.transaction().execute(async (trx) => {
+    const locked = await lockAttempt(ctx, trx, payment);
+    const { payable, due, attempt, now } = locked;
+    if (attempt.status !== 'pending' || attempt.captureStartedAt) return {};
+
+    const objection = objectionTo(attempt, due, now);
+    if (objection) {
+      await failAttempt(trx, locked, objection);
+      return {};
+    }
+
+    const rival = await trx
+      .selectFrom('payments')
+      .selectAll()
+      .where('refId', '=', attempt.refId)
+      .where('holdId', '=', attempt.holdId)
+      .where('status', '=', 'pending')
+      .where('captureStartedAt', 'is not', null)
+      .executeTakeFirst();
+    if (rival) return { rival };
+
+    await trx
+      .updateTable('payments')
+      .set({ captureStartedAt: now })
+      .where('id', '=', attempt.id)
+      .execute();
+    await payable.keep(trx, due.hold, new Date(+due.hold.expiresAt + CAPTURE_GRACE_MS));
+    return { began: true };
+  });
+}
+
+/**
+ * Captures an attempt, or finds out what became of its capture. Safe to repeat.
+ * @param {object} payment its row
+ * @param {object} proof what the gateway's own screen handed to the app
+ */
+export async function confirmAttempt(ctx, payment, proof) {
+  if (payment.status !== 'pending') return;
+  if (payment.captureStartedAt) return resolveAttempt(ctx, payment);
+
+  let start = await beginCapture(ctx, payment);
+  if (start.rival) {
+    // End the earlier attempt first: charging now could take the player's money twice.
+    await settle(ctx, start.rival, await askGateway(ctx, 'void', start.rival.id));
+    start = await beginCapture(ctx, payment);
+  }
+  if (!start.began) return;
+
+  const { id, amountKRW } = payment;
+  const answer = await askGateway(ctx, 'confirm', id, { amountKRW, proof });
+  const outcome = answer.state === 'unknown' ? await askGateway(ctx, 'lookUp', id) : answer;
+  await settle(ctx, payment, outcome);
+}

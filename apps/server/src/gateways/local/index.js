@@ -1,0 +1,83 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { openBook } from './book.js';
+
+const APPROVAL_DELAY_MS = 300;
+
+/** By call, the faults that can be scripted. A silence is a time-out, reported at once. */
+export const FAULTS = {
+  confirm: ['decline', 'cancel', 'silence', 'charge_then_silence'],
+  refund: ['refund_error', 'refund_then_silence'],
+  lookUp: ['lookup_silence'],
+  void: ['void_silence'],
+};
+
+const silence = () => new Error('The local gateway did not answer.');
+
+function outcomeOf(order) {
+  if (!order) return { state: 'open' };
+  if (order.state !== 'charged') return { state: 'failed', reason: order.state };
+  return { state: 'charged', amountKRW: order.chargedKRW, providerRef: `local-${order.orderId}` };
+}
+
+/**
+ * A gateway that moves no real money.
+ * @param {{db: object, approvalDelayMs?: number}} resources
+ * @returns {Promise<import('../index.js').Gateway>} with `script` and `book` besides
+ */
+export async function createGateway({ db, approvalDelayMs = APPROVAL_DELAY_MS }) {
+  const book = await openBook(db);
+  let script = [];
+
+  function nextFault(call) {
+    const index = script.findIndex((fault) => FAULTS[call].includes(fault));
+    return index < 0 ? undefined : script.splice(index, 1)[0];
+  }
+
+  return {
+    name: 'local',
+    testMode: true,
+    book,
+
+    /** Sets this process's next answers. Each call takes the first fault of its own kind. */
+    script(faults) {
+      script = [...faults];
+    },
+
+    prepare: async () => ({}),
+
+    async confirm({ orderId, amountKRW }) {
+      const fault = nextFault('confirm');
+      if (fault === 'silence') throw silence();
+      if (fault === 'charge_then_silence') {
+        await book.close(orderId, 'charged', amountKRW);
+        throw silence();
+      }
+      if (approvalDelayMs > 0) await sleep(approvalDelayMs);
+      if (fault === 'decline') return outcomeOf(await book.close(orderId, 'declined'));
+      if (fault === 'cancel') return outcomeOf(await book.close(orderId, 'cancelled'));
+      return outcomeOf(await book.close(orderId, 'charged', amountKRW));
+    },
+
+    async lookUp({ orderId }) {
+      if (nextFault('lookUp')) throw silence();
+      return outcomeOf(await book.find(orderId));
+    },
+
+    async void({ orderId }) {
+      if (nextFault('void')) throw silence();
+      return outcomeOf(await book.close(orderId, 'voided'));
+    },
+
+    async refund({ orderId, refundKey, amountKRW }) {
+      const fault = nextFault('refund');
+      if (fault === 'refund_error') throw new Error('The local gateway refused the refund.');
+      await book.refundOnce(orderId, refundKey, amountKRW);
+      if (fault === 'refund_then_silence') throw silence();
+    },
+
+    async readNotice({ body }) {
+      const orderId = /"orderId":\s*"([0-9a-f]{32})"/.exec(body)?.[1];
+      return orderId ? { orderId } : null;
+    },
+  };
+}
