@@ -1,0 +1,36 @@
+#!/usr/bin/env node
+import { InvalidArgumentError, program } from 'commander';
+import { StartProblem } from '../src/commands/problem.js';
+import { VERSION } from '../src/version.js';
+
+function parsePort(value) {
+  if (!/^\d+$/.test(value) || Number(value) > 65535) {
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  }
+  return Number(value);
+}
+
+program.name('screen-park-golf').version(VERSION);
+
+// Each command loads on use, so that `serve` never holds the demo's code.
+program
+  .command('demo')
+  .description('run with sample data, stand-in sign-ins and test payments')
+  .option('--port <number>', 'port to listen on; 0 picks a free one', parsePort, 3000)
+  .option('--host <address>', 'address to listen on', '127.0.0.1')
+  .option('--data <folder>', 'where to keep the database; :memory: keeps nothing', '.data')
+  .action(async (options) => (await import('../src/commands/demo.js')).demo(options));
+
+program
+  .command('serve')
+  .description('run in production, configured by the environment')
+  .option('--port <number>', 'port to listen on', parsePort, 3000)
+  .option('--host <address>', 'address to listen on', '127.0.0.1')
+  .action(async (options) => (await import('../src/commands/serve.js')).serve(options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartProblem)) throw error;
+  program.error(error.message);
+}

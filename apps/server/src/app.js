@@ -1,0 +1,83 @@
+import Fastify from 'fastify';
+import { accounts } from './features/accounts/index.js';
+import { findSessionUser } from './features/accounts/sessions.js';
+import { deletion } from './features/deletion/index.js';
+import { payments } from './features/payments/index.js';
+import { rankings } from './features/rankings/index.js';
+import { reservations } from './features/reservations/index.js';
+import { rounds } from './features/rounds/index.js';
+import { staff } from './features/staff/index.js';
+import { tournaments } from './features/tournaments/index.js';
+import { venues } from './features/venues/index.js';
+import { guardRoutes } from './http/access.js';
+import { sendError, sendNotFound } from './http/error-handler.js';
+import { forgetOldKeys } from './http/idempotency.js';
+import { acceptJsonOnly } from './http/json.js';
+import { describeRoutes } from './http/openapi.js';
+import { webPages } from './http/pages.js';
+import { compileSerializer, compileValidator } from './http/schemas.js';
+import { secure } from './http/security.js';
+import { statusRoutes } from './http/status.js';
+import { createSweeper } from './sweeper.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+// Jobs run in this order too: payments settle before the holds that they pay for lapse.
+const FEATURES = [
+  statusRoutes,
+  accounts,
+  venues,
+  payments,
+  reservations,
+  rounds,
+  tournaments,
+  rankings,
+  staff,
+  deletion,
+];
+
+/**
+ * Builds the server from its outside world. Features receive all of it as `ctx`.
+ * @param {{db, clock, gateway, kakao, mailer, settings}} world
+ * @param {{extraFeatures?: Function[]}} [options] the rest are Fastify's own options
+ */
+export async function buildApp(world, { extraFeatures = [], ...fastifyOptions } = {}) {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+    ...fastifyOptions,
+  });
+  const ctx = {
+    ...world,
+    log: app.log,
+    /** By purpose, what can be paid for: see features/payments/payable.js. */
+    payables: new Map(),
+    /** By name, background work for the sweeper. */
+    jobs: new Map([['forget old request keys', () => forgetOldKeys(world)]]),
+    /** Called with `(trx, reservationId)` when staff cancel a booking or change its no-show mark. */
+    reservationWatchers: [],
+  };
+
+  app.decorate('sweeper', createSweeper(ctx));
+  app.addHook('onClose', app.sweeper.stop);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  acceptJsonOnly(app);
+
+  await secure(app, ctx);
+  await describeRoutes(app);
+  await app.register(webPages);
+  await app.register(async (api) => {
+    guardRoutes(api, (token) => findSessionUser(ctx, token));
+    api.addHook('onSend', (request, reply, payload, done) => {
+      reply.header('X-Server-Time', ctx.clock.now().toISOString());
+      done();
+    });
+    for (const feature of [...FEATURES, ...extraFeatures]) {
+      await api.register((scope) => feature(scope, ctx));
+    }
+  });
+  return app;
+}

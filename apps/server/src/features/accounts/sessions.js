@@ -1,0 +1,42 @@
+import { hash, randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
+
+const SESSION_IDLE_MS = 90 * DAY_MS;
+
+const hashOf = (token) => hash('sha256', token);
+
+/** Starts a session and returns its token, of which only the hash is stored. */
+export async function startSession(db, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashOf(token), userId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+/**
+ * The user behind a token, read afresh so that a role change applies at once.
+ * @returns {Promise<{id: string, role: string, venueIds: string[]} | undefined>}
+ */
+export async function findSessionUser({ db, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashOf(token);
+  const { rows } = await sql`
+    select users.id, role, last_used_at,
+      array(select venue_id::text from staff_venues where user_id = users.id) as venue_ids
+    from sessions join users on users.id = sessions.user_id
+    where token_hash = ${tokenHash} and last_used_at > ${new Date(now - SESSION_IDLE_MS)}
+  `.execute(db);
+  const [user] = rows;
+  // Noted once a minute at most, so that reads do not each become a write.
+  if (user && now - user.lastUsedAt >= MINUTE_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return user;
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { date, id, instant } from '@screen-park-golf/domain/schemas/fields';
+import { cancelInput, changeInput, holdInput } from '@screen-park-golf/domain/schemas/reservations';
+import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
+import { listOf, pageQuery } from '../../http/paging.js';
+import { idParams, optionalBody } from '../../http/schemas.js';
+import { bookingCalendar, dayAvailability } from './availability.js';
+import { cancelForPlayer, quoteCancellation, releaseHold } from './cancel.js';
+import { changeReservation } from './change.js';
+import { editRoute } from './edit-route.js';
+import { holdSlot } from './hold.js';
+import { findReservation, listReservations } from './queries.js';
+import {
+  availabilitySchema,
+  calendarSchema,
+  cancellationSchema,
+  reservationSchema,
+} from './schemas.js';
+
+const listQuery = pageQuery(z.tuple([instant, id])).extend({
+  view: z.enum(['upcoming', 'past']).default('upcoming'),
+});
+
+export function playerRoutes(app, ctx) {
+  const { db, clock } = ctx;
+
+  app.get(
+    '/venues/:id/availability',
+    {
+      config: { access: 'public' },
+      schema: {
+        params: idParams,
+        querystring: z.object({ date }),
+        response: { 200: availabilitySchema },
+      },
+    },
+    ({ params, query }) => dayAvailability(ctx, params.id, query.date),
+  );
+
+  app.get(
+    '/venues/:id/calendar',
+    {
+      config: { access: 'public' },
+      schema: { params: idParams, response: { 200: calendarSchema } },
+    },
+    ({ params }) => bookingCalendar(ctx, params.id),
+  );
+
+  app.post(
+    '/reservations',
+    {
+      schema: {
+        headers: idempotencyHeaders,
+        body: holdInput,
+        response: { 201: reservationSchema },
+      },
+    },
+    async (request, reply) => {
+      const reservation = await writeOnce(ctx, request, (trx) =>
+        holdSlot(ctx, trx, request.user.id, request.body),
+      );
+      return reply.code(201).send(reservation);
+    },
+  );
+
+  app.get(
+    '/reservations',
+    { schema: { querystring: listQuery, response: { 200: listOf(reservationSchema) } } },
+    ({ user, query }) => listReservations(db, user.id, query, clock.now()),
+  );
+
+  app.get(
+    '/reservations/:id',
+    { schema: { params: idParams, response: { 200: reservationSchema } } },
+    ({ user, params }) => findReservation(db, params.id, clock.now(), user.id),
+  );
+
+  app.get(
+    '/reservations/:id/cancellation',
+    { schema: { params: idParams, response: { 200: cancellationSchema } } },
+    async ({ user, params }) => {
+      const now = clock.now();
+      return quoteCancellation(await findReservation(db, params.id, now, user.id), now);
+    },
+  );
+
+  app.patch(
+    '/reservations/:id',
+    editRoute(ctx, {
+      body: changeInput,
+      edit: (trx, locked, { body }) => changeReservation(trx, locked, body),
+    }),
+  );
+
+  app.post(
+    '/reservations/:id/cancel',
+    editRoute(ctx, {
+      body: optionalBody(cancelInput),
+      edit: (trx, locked, { body }) => cancelForPlayer(trx, locked, body.expectedRefundKRW),
+    }),
+  );
+
+  app.post('/reservations/:id/release', editRoute(ctx, { edit: releaseHold }));
+}
