@@ -2,7 +2,7 @@ import Supercluster from 'supercluster';
 import { closeUpOf, projection } from './viewport.js';
 
 const WORLD_POINTS_AT_ZOOM_0 = 256;
-const CLUSTER_RADIUS_POINTS = 56;
+const CLUSTER_RADIUS_POINTS = 48;
 const LAST_CLUSTERED_ZOOM = 16;
 
 /**

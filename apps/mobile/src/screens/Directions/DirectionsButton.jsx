@@ -1,3 +1,27 @@
-export function DirectionsButton() {
-  return null;
+import { mdiNavigationVariant } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useToast } from '../../hooks/useToast';
+import { useVenue } from '../../hooks/useVenues';
+import { VenueDirections } from './VenueDirections';
+
+/** Directions for a screen that has only the venue's id. The cached venue is enough. */
+export function DirectionsButton({ venueId }) {
+  const { t } = useTranslation('directions');
+  const { data: venue, isFetching, refetch } = useVenue(venueId);
+  const show = useToast();
+
+  if (venue) return <VenueDirections venue={venue} />;
+  return (
+    <Button
+      variant="secondary"
+      icon={mdiNavigationVariant}
+      label={t('directions')}
+      busy={isFetching}
+      onPress={() => {
+        show(t('venueUnknown'));
+        refetch();
+      }}
+    />
+  );
 }

@@ -1,5 +1,118 @@
+import { mdiMapMarkerOffOutline } from '@mdi/js';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, View } from 'react-native';
+import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
+import { QueryView } from '../../components/QueryView';
+import { SearchField } from '../../components/SearchField';
+import { ROUTES } from '../../constants/routes.constants';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useVenueFinder } from '../../hooks/useVenueFinder';
+import { useVenueList } from '../../hooks/useVenues';
+import { layoutStyles } from '../../styles/layout.styles';
+import { mapStyles as styles } from '../../styles/map.styles';
+import { ListHeading } from './ListHeading';
+import { LocationNotice } from './LocationNotice';
+import { MapPanel } from './MapPanel';
+import { SearchResults } from './SearchResults';
+import { VenueRow } from './VenueRow';
 
-export function MapScreen() {
-  return <Page tab title="Map" />;
+const NO_VENUES = [];
+
+export function MapScreen({ navigation }) {
+  const { t } = useTranslation('map');
+  const venueQuery = useVenueList();
+  const venues = venueQuery.data ?? NO_VENUES;
+  const finder = useVenueFinder(venues);
+  const now = useServerNow();
+  const list = useRef(null);
+  const [query, setQuery] = useState('');
+  const results = query.trim() ? finder.search(query) : null;
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [finder.region]);
+
+  const openVenue = useCallback(
+    ({ id }) => {
+      Keyboard.dismiss();
+      navigation.navigate(ROUTES.VenueDetail, { venueId: id });
+    },
+    [navigation],
+  );
+
+  function showRegion(region) {
+    Keyboard.dismiss();
+    setQuery('');
+    finder.showRegion(region);
+  }
+
+  function openFirstResult() {
+    if (results?.regions.length) showRegion(results.regions[0]);
+    else if (results?.venues.length) openVenue(results.venues[0]);
+  }
+
+  const header = (
+    <View style={layoutStyles.stack}>
+      <MapPanel venues={venues} finder={finder} onVenuePress={openVenue} />
+      {!finder.region && <LocationNotice status={finder.status} />}
+      {venues.length > 0 && <ListHeading finder={finder} />}
+    </View>
+  );
+
+  const noRows = (
+    <QueryView query={venueQuery}>
+      {() => (
+        <EmptyView
+          icon={mdiMapMarkerOffOutline}
+          title={t('noVenues')}
+          actionLabel={t('common:retry')}
+          onAction={() => venueQuery.refetch()}
+        />
+      )}
+    </QueryView>
+  );
+
+  return (
+    <Page tab scroll={false} title={t('title')}>
+      <SearchField
+        testID="map-search"
+        label={t('search')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={openFirstResult}
+        style={styles.search}
+      />
+      {results && (
+        <SearchResults results={results} onRegionPress={showRegion} onVenuePress={openVenue} />
+      )}
+      {/* Hidden, not removed, so that the map is as it was when a search is abandoned. */}
+      <View style={results ? styles.hidden : layoutStyles.fill}>
+        <FlatList
+          ref={list}
+          testID="venue-list"
+          data={finder.rows}
+          keyExtractor={({ place }) => place.id}
+          renderItem={({ item }) => (
+            <VenueRow
+              venue={item.place}
+              km={item.km}
+              measuredFrom={finder.measuredFrom}
+              now={now}
+              onPress={openVenue}
+            />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={noRows}
+          contentContainerStyle={styles.list}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={6}
+          windowSize={7}
+          // Android would detach the map as it scrolls away, and draw it blank on its return.
+          removeClippedSubviews={false}
+        />
+      </View>
+    </Page>
+  );
 }
