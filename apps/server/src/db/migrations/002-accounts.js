@@ -25,6 +25,30 @@ export async function up(db) {
       last_used_at timestamptz not null
     );
     create index on sessions (user_id);
+    create index on sessions (last_used_at);
+
+    -- The next two hold hashes, never an e-mail or network address.
+    create table email_codes (
+      email_hash text primary key,
+      salt text not null,
+      code_hash text not null,
+      tries_left integer not null,
+      expires_at timestamptz not null
+    );
+
+    create table code_allowances (
+      subject_hash text not null,
+      rule text not null,
+      used integer not null,
+      resets_at timestamptz not null,
+      primary key (subject_hash, rule)
+    );
+
+    -- A deleted account's Kakao id, kept only until Kakao has confirmed the unlink.
+    create table kakao_unlinks (
+      kakao_id text primary key,
+      next_try_at timestamptz not null
+    );
 
     create table idempotency_keys (
       user_id uuid not null,

@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
 const SESSION_IDLE_MS = 90 * DAY_MS;
 
 const hashOf = (token) => hash('sha256', token);
+const idleLimit = (now) => new Date(now - SESSION_IDLE_MS);
 
 /** Starts a session and returns its token, of which only the hash is stored. */
 export async function startSession(db, userId, now) {
@@ -27,7 +28,7 @@ export async function findSessionUser({ db, clock }, token) {
     select users.id, role, last_used_at,
       array(select venue_id::text from staff_venues where user_id = users.id) as venue_ids
     from sessions join users on users.id = sessions.user_id
-    where token_hash = ${tokenHash} and last_used_at > ${new Date(now - SESSION_IDLE_MS)}
+    where token_hash = ${tokenHash} and last_used_at > ${idleLimit(now)}
   `.execute(db);
   const [user] = rows;
   // Noted once a minute at most, so that reads do not each become a write.
@@ -40,3 +41,9 @@ export async function findSessionUser({ db, clock }, token) {
   }
   return user;
 }
+
+export const endSession = (db, token) =>
+  db.deleteFrom('sessions').where('tokenHash', '=', hashOf(token)).execute();
+
+export const forgetIdleSessions = ({ db, clock }) =>
+  db.deleteFrom('sessions').where('lastUsedAt', '<=', idleLimit(clock.now())).execute();

@@ -1,0 +1,56 @@
+import { hash, randomBytes, randomInt, scrypt } from 'node:crypto';
+import { promisify } from 'node:util';
+import { sql } from 'kysely';
+import { MINUTE_MS } from '@screen-park-golf/domain/time';
+
+export const CODE_MINUTES = 10;
+const TRIES = 5;
+
+const emailHashOf = (email) => hash('sha256', email);
+
+// A fast hash of six digits is undone in a moment. This one outlasts the code.
+const codeHashOf = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('hex');
+
+export const newCode = () => String(randomInt(1_000_000)).padStart(6, '0');
+
+/** Stores a mailbox's code in place of any earlier one. */
+export async function saveCode(db, email, code, now) {
+  const salt = randomBytes(16).toString('hex');
+  const row = {
+    emailHash: emailHashOf(email),
+    salt,
+    codeHash: await codeHashOf(code, salt),
+    triesLeft: TRIES,
+    expiresAt: new Date(now.getTime() + CODE_MINUTES * MINUTE_MS),
+  };
+  await db
+    .insertInto('emailCodes')
+    .values(row)
+    .onConflict((earlier) => earlier.column('emailHash').doUpdateSet(row))
+    .execute();
+}
+
+/** Uses a code up if it is right. The try is counted first, so guesses sent together count too. */
+export async function redeemCode(db, email, code, now) {
+  const emailHash = emailHashOf(email);
+  const stored = await db
+    .updateTable('emailCodes')
+    .set({ triesLeft: sql`tries_left - 1` })
+    .where('emailHash', '=', emailHash)
+    .where('triesLeft', '>', 0)
+    .where('expiresAt', '>', now)
+    .returning('salt')
+    .executeTakeFirst();
+  if (!stored) return false;
+
+  const redeemed = await db
+    .deleteFrom('emailCodes')
+    .where('emailHash', '=', emailHash)
+    .where('codeHash', '=', await codeHashOf(code, stored.salt))
+    .returning('emailHash')
+    .executeTakeFirst();
+  return Boolean(redeemed);
+}
+
+export const forgetOldCodes = ({ db, clock }) =>
+  db.deleteFrom('emailCodes').where('expiresAt', '<=', clock.now()).execute();

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { nicknameKey } from '@screen-park-golf/domain/nickname';
+import { id } from '@screen-park-golf/domain/schemas/fields';
+import { conflict, invalid } from '../../http/errors.js';
+import { lockUser } from '../../http/idempotency.js';
+import { timestamp } from '../../http/schemas.js';
+
+export const emailAuthId = (email) => `email:${email}`;
+export const kakaoAuthId = (kakaoId) => `kakao:${kakaoId}`;
+
+/** The Kakao id in an auth id, or undefined for an e-mail account. */
+export const kakaoIdIn = (authId) => /^kakao:(.+)/.exec(authId)?.[1];
+
+export const userSchema = z.object({
+  id,
+  nickname: z.string().nullable(),
+  homeVenueId: id.nullable(),
+  role: z.enum(['player', 'staff', 'admin']),
+  venueIds: z.array(id),
+  email: z.string().nullable(),
+  createdAt: timestamp,
+});
+
+/** A query for the users who have not deleted their account, in the shape of `userSchema`. */
+export const selectUsers = (db) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'nickname', 'homeVenueId', 'role', 'createdAt'])
+    .select(sql`substring(auth_id from '^email:(.+)')`.as('email'))
+    .select(
+      sql`array(select venue_id::text from staff_venues where user_id = users.id)`.as('venueIds'),
+    )
+    .where('deletedAt', 'is', null);
+
+export const readUser = (db, userId) =>
+  selectUsers(db).where('id', '=', userId).executeTakeFirstOrThrow();
+
+/** The id of the user who signs in as `authId`, made on first sight. Locks that user's row. */
+export async function findOrCreateUser(db, authId, now) {
+  const user = await db
+    .insertInto('users')
+    .values({ authId, createdAt: now })
+    .onConflict((taken) => taken.column('authId').doUpdateSet({ authId }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
+
+/** Makes whoever signs in with this address an admin. */
+export async function makeAdmin(db, email, now) {
+  const userId = await findOrCreateUser(db, emailAuthId(email), now);
+  await db.updateTable('users').set({ role: 'admin' }).where('id', '=', userId).execute();
+}
+
+/** The columns that store a cleaned nickname. */
+export const nicknameColumns = (nickname) => ({ nickname, nicknameKey: nicknameKey(nickname) });
+
+function explainViolation(error) {
+  if (error.constraint === 'users_nickname_key_key') {
+    throw conflict('nickname_taken', 'Another player has this nickname.');
+  }
+  if (error.constraint === 'users_home_venue_id_fkey')
+    throw invalid('homeVenueId', 'no such venue');
+  throw error;
+}
+
+/** @param {{nickname?: string, homeVenueId?: string | null}} changes */
+export const updateProfile = (db, userId, { nickname, homeVenueId }) =>
+  db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    if (nickname !== undefined || homeVenueId !== undefined) {
+      await trx
+        .updateTable('users')
+        .set({ homeVenueId, ...(nickname && nicknameColumns(nickname)) })
+        .where('id', '=', userId)
+        .execute()
+        .catch(explainViolation);
+    }
+    return readUser(trx, userId);
+  });
