@@ -1,27 +1,58 @@
+const kakaoConfig = require('./config/kakao.config');
 const mapsConfig = require('./config/maps.config');
+const widgetPlugins = require('./config/widgets.config');
 const { version } = require('./package.json');
+const en = require('./src/locales/en/common.json');
+const ko = require('./src/locales/ko/common.json');
+const { background } = require('./src/theme/brandMark.json');
 
-const APP_ID = process.env.APP_ID ?? 'kr.screenparkgolf.app';
+const SCHEME = 'screenparkgolf';
 
+/** docs/phone-builds.md lists the settings that this reads from the environment. */
 module.exports = () => {
+  const appId = process.env.APP_ID || 'kr.screenparkgolf.app';
   const maps = mapsConfig(process.env);
+  const kakao = kakaoConfig(process.env);
 
   return {
-    name: '스크린 파크골프',
+    name: ko.appName,
     slug: 'screen-park-golf',
-    scheme: 'screenparkgolf',
+    scheme: SCHEME,
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
-    ios: { bundleIdentifier: APP_ID, infoPlist: maps.infoPlist },
-    android: { package: APP_ID },
-    web: { output: 'single', lang: 'ko' },
+    icon: './assets/icon.png',
+    locales: {
+      en: { ios: { CFBundleDisplayName: en.appName }, android: { app_name: en.appName } },
+    },
+    ios: {
+      bundleIdentifier: appId,
+      infoPlist: { CFBundleDevelopmentRegion: 'ko', ...maps.infoPlist },
+    },
+    android: {
+      package: appId,
+      adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: background },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: { output: 'single', lang: 'ko', favicon: './assets/icon.png' },
     experiments: { baseUrl: '/app' },
     plugins: [
+      [
+        'expo-splash-screen',
+        { image: './assets/mark.png', imageWidth: 220, backgroundColor: background },
+      ],
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-build-properties', { android: { manifestQueries: maps.androidQueries } }],
+      [
+        'expo-build-properties',
+        { android: { manifestQueries: maps.androidQueries, extraMavenRepos: kakao.mavenRepos } },
+      ],
+      ...kakao.plugins,
       ...maps.plugins,
+      ...widgetPlugins(appId),
     ],
-    extra: { appId: APP_ID, ...maps.extra },
+    extra: { appId, ...kakao.extra, ...maps.extra },
   };
 };

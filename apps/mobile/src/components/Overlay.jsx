@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogKeys } from '../platform/dialogKeys';
 import { overlayStyles as styles } from '../styles/overlay.styles';
 
 /** What dialogs and sheets share: a named panel over the dimmed screen, clear of the keyboard. */
@@ -11,6 +12,7 @@ export function Overlay({ visible, title, placement, onDismiss, locked, style, t
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const onScreen = useIsFocused();
+  const keys = useDialogKeys(locked ? undefined : onDismiss);
   // A portal renders outside the screen, whose navigation its content may still need.
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
@@ -36,6 +38,7 @@ export function Overlay({ visible, title, placement, onDismiss, locked, style, t
             aria-label={title}
             testID={testID}
             style={[styles.panel, style]}
+            {...keys}
           >
             <NavigationContext value={navigation}>
               <NavigationRouteContext value={route}>{children}</NavigationRouteContext>

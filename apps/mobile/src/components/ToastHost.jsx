@@ -1,4 +1,4 @@
-import { Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 import { useToastState } from '../hooks/useToast';
 import { frameStyles as styles } from '../styles/frame.styles';
 
@@ -9,17 +9,19 @@ const hide = () => useToastState.setState({ visible: false });
 export function ToastHost() {
   const { message, visible, serial } = useToastState();
 
+  // A new portal goes on top of the others, so a toast shows over an open sheet.
   return (
-    <Snackbar
-      key={serial}
-      testID="toast"
-      visible={visible}
-      duration={READING_TIME_MS}
-      onDismiss={hide}
-      wrapperStyle={styles.toastPosition}
-      style={styles.toast}
-    >
-      {message}
-    </Snackbar>
+    <Portal key={serial}>
+      <Snackbar
+        testID="toast"
+        visible={visible}
+        duration={READING_TIME_MS}
+        onDismiss={hide}
+        wrapperStyle={styles.toastPosition}
+        style={styles.toast}
+      >
+        {message}
+      </Snackbar>
+    </Portal>
   );
 }

@@ -2,27 +2,18 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../constants/routes.constants';
-import { useAccount, useAccountRefresh } from '../hooks/useAccount';
-import { usePaymentRecovery } from '../hooks/usePaymentRecovery';
-import { useRoundUploads } from '../hooks/useRoundUploads';
+import { useAccount } from '../hooks/useAccount';
 import { OnboardingScreen } from '../screens/Account/OnboardingScreen';
 import { SignInScreen } from '../screens/Account/SignInScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { appLinks } from './appLinks';
+import { BackgroundWork } from './BackgroundWork';
 import { MainTabs } from './MainTabs';
 import { PUSHED_SCREENS } from './pushedScreens';
 
 const Stack = createNativeStackNavigator();
 
 export const navigatorHandle = createNavigationContainerRef();
-
-/** Work that goes on behind whichever screen is open. */
-function SignedInWork() {
-  useAccountRefresh();
-  usePaymentRecovery();
-  useRoundUploads();
-  return null;
-}
 
 function screensFor(user) {
   if (!user) return { [ROUTES.SignIn]: SignInScreen };
@@ -50,7 +41,7 @@ export function AppNavigation() {
           <Stack.Screen key={name} name={name} component={screen} />
         ))}
       </Stack.Navigator>
-      {user?.nickname && <SignedInWork />}
+      <BackgroundWork signedIn={Boolean(user?.nickname)} />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,7 @@
+import { appExtra } from './appInfo';
+
 /** Whether this build can run Kakao's own login. */
-export const KAKAO_LOGIN_AVAILABLE = Boolean(process.env.EXPO_PUBLIC_KAKAO_APP_KEY);
+export const KAKAO_LOGIN_AVAILABLE = Boolean(appExtra.kakaoAppKey);
 
 const backedOut = (error) => ['Cancelled', 'AccessDenied'].includes(error.code);
 
@@ -8,7 +10,7 @@ export async function requestKakaoToken() {
   // Loaded on first use: most launches never see the sign-in page.
   const { initializeKakaoSDK } = require('@react-native-kakao/core');
   const { login } = require('@react-native-kakao/user');
-  await initializeKakaoSDK(process.env.EXPO_PUBLIC_KAKAO_APP_KEY);
+  await initializeKakaoSDK(appExtra.kakaoAppKey);
 
   try {
     const { accessToken } = await login().catch((error) => {

@@ -90,3 +90,15 @@ jest.mock('react-native-view-shot', () => ({
 
 jest.mock('@react-native-kakao/core', () => ({ initializeKakaoSDK: jest.fn(async () => {}) }));
 jest.mock('@react-native-kakao/user', () => ({ login: jest.fn() }));
+
+jest.mock('expo-widgets', () => {
+  const widget = { updateTimeline: jest.fn() };
+  return { widget, createWidget: (name, layout) => Object.assign(widget, { name, layout }) };
+});
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+
+// One widget is on the home screen. Everything above the native module is the library's own code.
+jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+  AndroidWidget: { getWidgetInfo: async () => [{ widgetId: 1 }], drawWidgetById: jest.fn() },
+}));

@@ -1,0 +1,67 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { Linking } from 'react-native';
+import { cacheKeys } from '../../src/constants/cacheKeys.constants';
+import { ROUTES } from '../../src/constants/routes.constants';
+import { appLinks } from '../../src/navigation/appLinks';
+import { queryClient } from '../../src/services/queryCache';
+import { fakeApi } from '../support/fakeApi';
+import { currentRoute, goTo, renderApp, settle } from '../support/renderApp';
+
+const back = () => act(async () => fireEvent.press(screen.getByRole('button', { name: '뒤로' })));
+
+test('a tab opens with a haptic and is announced as selected', async () => {
+  await renderApp();
+  await act(async () => fireEvent.press(screen.getByTestId('tab-reservations')));
+
+  expect(currentRoute().name).toBe(ROUTES.Reservations);
+  expect(screen.getByTestId('tab-reservations')).toBeSelected();
+  expect(screen.getByTestId('tab-home')).not.toBeSelected();
+  expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a link to a pushed screen has Home behind it', async () => {
+  await renderApp({ link: 'screenparkgolf://venues/venue-1' });
+  expect(currentRoute()).toEqual({ name: ROUTES.VenueDetail, params: { venueId: 'venue-1' } });
+
+  await back();
+  expect(currentRoute().name).toBe(ROUTES.Home);
+});
+
+test('a link that leads nowhere opens Home', async () => {
+  await renderApp({ link: 'screenparkgolf://no/such/page' });
+
+  expect(currentRoute().name).toBe(ROUTES.Home);
+});
+
+test('a link that arrives at the sign-in page continues after sign-in', async () => {
+  await renderApp({ user: null });
+  const [, openLink] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => openLink({ url: 'screenparkgolf://venues/venue-1' }));
+  fireEvent.press(screen.getByTestId('signin-kakao'));
+  await screen.findByRole('button', { name: '뒤로' });
+  expect(currentRoute().name).toBe(ROUTES.VenueDetail);
+
+  await back();
+  expect(currentRoute().name).toBe(ROUTES.Home);
+});
+
+test('numbers in a link arrive as numbers', () => {
+  const { routes } = getStateFromPath('venues/v/book?durationMin=90&players=3', appLinks.config);
+
+  expect(routes.at(-1).params).toEqual({ venueId: 'v', durationMin: 90, players: 3 });
+});
+
+test('returning to a screen refreshes its data only once that is stale', async () => {
+  await renderApp();
+  const visitProfile = () => goTo(ROUTES.Profile).then(back).then(settle);
+  await visitProfile();
+  expect(fakeApi.calls('GET /venues')).toHaveLength(1);
+
+  await goTo(ROUTES.Profile);
+  await queryClient.invalidateQueries({ queryKey: cacheKeys.venues, refetchType: 'none' });
+  await settle();
+  await back();
+  expect(fakeApi.calls('GET /venues')).toHaveLength(2);
+});
