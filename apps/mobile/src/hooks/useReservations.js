@@ -1,15 +1,88 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { cacheKeys } from '../constants/cacheKeys.constants';
-import { http } from '../services/http';
+import { pagedItems } from '../helpers/paging.helper';
+import { listWithReservation } from '../helpers/reservation.helper';
+import { fetchReservation, fetchReservations } from '../services/reservations.api';
+import { serverNow } from '../services/serverClock';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
 
-export const useReservationList = (view) =>
-  usePagedQuery({
-    queryKey: cacheKeys.reservationList(view),
-    fetchPage: (cursor) => http.get('/reservations', { params: { view, cursor } }),
-  });
+const VIEWS = ['upcoming', 'past'];
 
-export const useReservation = (id) =>
-  useScreenQuery({
-    queryKey: cacheKeys.reservation(id),
-    queryFn: () => http.get(`/reservations/${id}`),
+/**
+ * An infinite query of the player's reservations.
+ * @param {'upcoming' | 'past'} view
+ */
+export function useReservationList(view) {
+  const queryClient = useQueryClient();
+
+  async function fetchPage(cursor, signal) {
+    const askedAt = Date.now();
+    const page = await fetchReservations(view, cursor, signal);
+    // Offline, a reservation opened earlier must not look older than its row in the list.
+    for (const reservation of page.items) {
+      const queryKey = cacheKeys.reservation(reservation.id);
+      if (queryClient.getQueryState(queryKey)?.dataUpdatedAt < askedAt) {
+        queryClient.setQueryData(queryKey, reservation);
+      }
+    }
+    return page;
+  }
+
+  return usePagedQuery({ queryKey: cacheKeys.reservationList(view), fetchPage });
+}
+
+function findListed(queryClient, reservationId) {
+  return VIEWS.flatMap((view) =>
+    pagedItems(queryClient.getQueryData(cacheKeys.reservationList(view))),
+  ).find(({ id }) => id === reservationId);
+}
+
+/** One reservation. A copy in either list shows at once, also offline, and is then refreshed. */
+export function useReservation(reservationId, options) {
+  const queryClient = useQueryClient();
+
+  return useScreenQuery({
+    queryKey: cacheKeys.reservation(reservationId),
+    queryFn: ({ signal }) => fetchReservation(reservationId, signal),
+    enabled: Boolean(reservationId),
+    initialData: () => findListed(queryClient, reservationId),
+    initialDataUpdatedAt: 0,
+    ...options,
   });
+}
+
+/** Gives a function that marks the lists and free times as out of date. */
+export function useRefreshBookings() {
+  const queryClient = useQueryClient();
+
+  return useCallback(() => {
+    queryClient.invalidateQueries({ queryKey: cacheKeys.reservationLists });
+    queryClient.invalidateQueries({ queryKey: cacheKeys.allAvailability });
+  }, [queryClient]);
+}
+
+/** Gives a function that shows a reservation returned by a write on every screen at once. */
+export function useStoreReservation() {
+  const queryClient = useQueryClient();
+  const refreshBookings = useRefreshBookings();
+
+  return useCallback(
+    (reservation) => {
+      const queryKey = cacheKeys.reservation(reservation.id);
+      // A read that began before the write would put the old state back.
+      queryClient.cancelQueries({ queryKey });
+      queryClient.cancelQueries({ queryKey: cacheKeys.reservationLists });
+
+      queryClient.setQueryData(queryKey, reservation);
+      for (const view of VIEWS) {
+        queryClient.setQueryData(
+          cacheKeys.reservationList(view),
+          (list) => list && listWithReservation(list, view, reservation, serverNow()),
+        );
+      }
+      refreshBookings();
+    },
+    [queryClient, refreshBookings],
+  );
+}
