@@ -69,6 +69,20 @@ function demoApi(url) {
       return { token, user: await call('PATCH', '/account', { token, body }) };
     },
 
+    /** Resolves to the player's paid reservation: by default the first bay, on Friday at 14:00. */
+    async bookAndPay({ token }, venue, overrides) {
+      const slot = { start: '2027-01-08T14:00:00+09:00', durationMin: 90, players: 2 };
+      const hold = await post(
+        '/reservations',
+        { bayId: venue.bays[0].id, ...slot, ...overrides },
+        token,
+      );
+      const due = { purpose: 'reservation', refId: hold.id, amountKRW: hold.priceKRW };
+      const payment = await post('/payments', due, token);
+      await post(`/payments/${payment.id}/confirm`, {}, token);
+      return call('GET', `/reservations/${hold.id}`, { token });
+    },
+
     /** A venue with two free bays, open 10:00–22:00 at 6,000 won a half-hour on weekdays. */
     async createVenue(overrides) {
       const allDay = { fromTime: '10:00', toTime: '22:00' };

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ROUTES } from '../constants/routes.constants';
+import { useOpenTab } from '../hooks/useOpenTab';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { layoutStyles } from '../styles/layout.styles';
 import { pageStyles as styles } from '../styles/page.styles';
@@ -26,10 +28,14 @@ export function Page({
   children,
 }) {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
   // The tab bar already clears the home indicator.
   const bottomInset = tab ? 0 : insets.bottom;
+
+  // A link that was followed after signing in has no screen behind it.
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : openTab(ROUTES.Home));
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -40,7 +46,7 @@ export function Page({
         title={title}
         action={action}
         steps={steps}
-        onBack={onBack === undefined ? () => navigation.goBack() : onBack}
+        onBack={onBack === undefined ? goBack : onBack}
       />
       <View style={[layoutStyles.fill, !footer && { paddingBottom: bottomInset }]}>
         {scroll ? (

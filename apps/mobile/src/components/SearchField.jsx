@@ -1,4 +1,5 @@
 import { mdiCloseCircle, mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { controlStyles as styles } from '../styles/controls.styles';
@@ -10,9 +11,10 @@ const MAX_LENGTH = 50;
 
 export function SearchField({ label, value, onChangeText, style, ...props }) {
   const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
 
   return (
-    <View style={[styles.search, style]}>
+    <View style={[styles.search, focused && styles.focusedSearch, style]}>
       <Icon path={mdiMagnify} color={palette.textMuted} />
       <TextInput
         role="searchbox"
@@ -27,6 +29,8 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
         enterKeyHint="search"
         style={styles.searchInput}
         {...props}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
       />
       {value ? (
         <IconAction

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { KAKAO_LOGIN_AVAILABLE, requestKakaoToken } from '../platform/kakaoLogin';
 import { requestEmailCode, signInWithEmailCode, signInWithKakao } from '../services/account.api';
+import { fetchServerConfig } from '../services/serverConfig.api';
 import { beginSession } from '../services/session';
 import { useServerConfig } from './useServerConfig';
 
@@ -40,7 +41,7 @@ export function useSignIn() {
   }
 
   async function kakaoToken() {
-    const settings = await config.load();
+    const settings = config.data ?? (await fetchServerConfig());
     if (!canUseKakao(settings)) failWith('kakao_unavailable_here');
     if (settings.kakaoSignIn === 'stand-in') return STAND_IN_TOKEN;
     return requestKakaoToken().catch((cause) => failWith('kakao_login_failed', cause));
@@ -56,7 +57,7 @@ export function useSignIn() {
         const accessToken = await kakaoToken();
         if (accessToken) await beginSession(await signInWithKakao(accessToken));
       }),
-    sendCode: (email) => attempt('send', async () => ({ ...(await requestEmailCode(email)) })),
+    sendCode: (email) => attempt('send', () => requestEmailCode(email)),
     withCode: (email, code) =>
       attempt('code', async () => beginSession(await signInWithEmailCode(email, code))),
   };

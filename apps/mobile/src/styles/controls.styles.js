@@ -83,7 +83,10 @@ export const controlStyles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  focusedSearch: { borderColor: palette.ink, boxShadow: `inset 0 0 0 1px ${palette.ink}` },
   searchInput: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,

@@ -55,8 +55,8 @@ test('numbers in a link arrive as numbers', () => {
 
 test('returning to a screen refreshes its data only once that is stale', async () => {
   await renderApp();
-  const visitProfile = () => goTo(ROUTES.Profile).then(back).then(settle);
-  await visitProfile();
+  await goTo(ROUTES.Profile);
+  await back();
   expect(fakeApi.calls('GET /venues')).toHaveLength(1);
 
   await goTo(ROUTES.Profile);

@@ -2,7 +2,7 @@ import { runInNewContext } from 'node:vm';
 import { act, waitFor } from '@testing-library/react-native';
 import { widget as iosWidget } from 'expo-widgets';
 import { AppRegistry, Platform } from 'react-native';
-import { AndroidWidget } from 'react-native-android-widget/src/AndroidWidget';
+import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 import { cacheKeys } from '../../src/constants/cacheKeys.constants';
 import { ROUTES } from '../../src/constants/routes.constants';
 import { signOut } from '../../src/hooks/useAccount';

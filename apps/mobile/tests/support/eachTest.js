@@ -19,6 +19,15 @@ jest.mock('@tanstack/query-async-storage-persister', () => {
   };
 });
 
+// These library components finish an animation or a batch on a timer, which no test can wrap.
+const TIMER_DRIVEN = /^(Animated|BottomTabView|Modal|Snackbar|VirtualizedList)/;
+const reportError = console.error;
+console.error = (message, ...details) => {
+  const unwrappable =
+    String(message).includes('not wrapped in act') && TIMER_DRIVEN.test(details[0]);
+  if (!unwrappable) reportError(message, ...details);
+};
+
 beforeEach(async () => {
   jest.clearAllMocks();
   NetInfo.emit({ isConnected: true, isInternetReachable: true });

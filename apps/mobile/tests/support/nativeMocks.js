@@ -99,6 +99,6 @@ jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 
 // One widget is on the home screen. Everything above the native module is the library's own code.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: { getWidgetInfo: async () => [{ widgetId: 1 }], drawWidgetById: jest.fn() },
 }));

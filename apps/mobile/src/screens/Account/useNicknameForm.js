@@ -1,3 +1,4 @@
+import { cleanNickname, isValidNickname } from '@screen-park-golf/domain/nickname';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveAccount } from '../../hooks/useAccount';
@@ -19,8 +20,8 @@ export function useNicknameForm(initial = '') {
   }
 
   function submit(otherChanges, onSuccess) {
-    const nickname = typed.trim().normalize('NFC');
-    const valid = nickname.length >= 2;
+    const nickname = cleanNickname(typed);
+    const valid = isValidNickname(nickname);
     setInvalid(!valid);
     if (valid && !save.isPending) save.mutate({ nickname, ...otherChanges }, { onSuccess });
   }

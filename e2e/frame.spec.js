@@ -1,0 +1,75 @@
+import { expect, test } from './support/fixtures.js';
+
+test('with the server unreachable, a launch stays signed in and shows the cache', async ({
+  page,
+  demo,
+  openApp,
+}) => {
+  const [player, venue] = [await demo.newPlayer(), await demo.createVenue()];
+  const { code } = await demo.bookAndPay(player, venue);
+  await openApp({ player });
+  await expect.poll(() => page.evaluate(() => localStorage['server-cache'])).toContain(code);
+
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText(venue.name)).toBeVisible();
+});
+
+test('the offline banner takes its own room above the title', async ({ page, openApp }) => {
+  await openApp();
+  const title = page.getByRole('heading', { level: 1 });
+  await expect(title).toBeVisible();
+
+  await page.context().setOffline(true);
+  const banner = page.getByTestId('offline-banner');
+  const { y, height } = await banner.boundingBox();
+  expect((await title.boundingBox()).y).toBeGreaterThanOrEqual(y + height);
+
+  await page.context().setOffline(false);
+  await expect(banner).toBeHidden();
+});
+
+test('no font and nothing from another host is fetched', async ({ page, demo, openApp }) => {
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  await openApp();
+  for (const tab of ['map', 'reservations', 'tournaments', 'scorecard']) {
+    await page.getByTestId(`tab-${tab}`).click();
+  }
+
+  const unwanted = requests.filter(
+    (request) => request.resourceType() === 'font' || !request.url().startsWith(demo.url),
+  );
+  expect(unwanted.map((request) => request.url())).toEqual([]);
+});
+
+test('the browser’s text size is followed', async ({ page, openApp }) => {
+  await openApp({ largeText: true });
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '56px');
+});
+
+test('a dialog keeps the keyboard until it is closed', async ({ page, openApp }) => {
+  await openApp({ path: 'profile' });
+  await page.getByTestId('profile-sign-out').click();
+  await expect(page.getByRole('dialog')).toBeFocused();
+
+  for (const focused of ['dialog-confirm', 'dialog-dismiss', 'dialog-confirm']) {
+    await page.keyboard.press('Tab');
+    await expect(page.getByTestId(focused)).toBeFocused();
+  }
+});
+
+test.describe('in a wide, English browser', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, locale: 'en-US' });
+
+  test('the app is a phone-width column, in Korean', async ({ page, demo }) => {
+    await page.goto(`${demo.url}/app/`);
+
+    await expect(page.getByTestId('signin-kakao')).toHaveText('카카오 로그인');
+    expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 480 });
+  });
+});
