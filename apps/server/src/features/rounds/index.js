@@ -1,1 +1,11 @@
-export async function rounds() {}
+import { courseRoutes } from './courses.routes.js';
+import { roundRoutes } from './rounds.routes.js';
+import { reverifyRoundsOf } from './verification.js';
+
+export async function rounds(app, ctx) {
+  ctx.reservationWatchers.push((trx, reservationId) =>
+    reverifyRoundsOf(trx, reservationId, ctx.clock.now()),
+  );
+  courseRoutes(app, ctx);
+  roundRoutes(app, ctx);
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { id, instant } from '@screen-park-golf/domain/schemas/fields';
+import { holeCount, roundInput } from '@screen-park-golf/domain/schemas/rounds';
+import { lockUser } from '../../http/idempotency.js';
+import { listOf, pageQuery } from '../../http/paging.js';
+import { idParams } from '../../http/schemas.js';
+import { deleteRound, leaveRound, saveRound } from './edits.js';
+import { assertPlaysIn, averageOf, listRounds, previousRounds, readRound } from './queries.js';
+import { averageSchema, roundSchema } from './schemas.js';
+
+const previousQuery = z.object({
+  courseId: id,
+  holes: z.coerce.number().pipe(holeCount),
+  before: instant,
+});
+
+export function roundRoutes(app, { db, clock }) {
+  const editing = ({ user, params }, edit, input) =>
+    db.transaction().execute(async (trx) => {
+      await lockUser(trx, user.id);
+      return edit(trx, { id: params.id, userId: user.id, now: clock.now() }, input);
+    });
+
+  app.get(
+    '/rounds',
+    {
+      schema: {
+        querystring: pageQuery(z.tuple([instant, id])),
+        response: { 200: listOf(roundSchema) },
+      },
+    },
+    ({ user, query }) => listRounds(db, user.id, query),
+  );
+
+  app.get(
+    '/rounds/previous',
+    { schema: { querystring: previousQuery, response: { 200: listOf(roundSchema) } } },
+    ({ user, query }) => previousRounds(db, user.id, query),
+  );
+
+  app.get('/rounds/average', { schema: { response: { 200: averageSchema } } }, ({ user }) =>
+    averageOf(db, user.id),
+  );
+
+  app.get(
+    '/rounds/:id',
+    { schema: { params: idParams, response: { 200: roundSchema } } },
+    async ({ user, params }) => {
+      const round = await readRound(db, params.id);
+      assertPlaysIn(round, user.id);
+      return round;
+    },
+  );
+
+  app.put(
+    '/rounds/:id',
+    { schema: { params: idParams, body: roundInput, response: { 200: roundSchema } } },
+    (request) => editing(request, saveRound, request.body),
+  );
+
+  app.delete(
+    '/rounds/:id',
+    {
+      schema: {
+        params: idParams,
+        querystring: z.object({ updatedAt: instant.optional() }),
+        response: { 200: roundSchema },
+      },
+    },
+    async (request, reply) =>
+      (await editing(request, deleteRound, request.query.updatedAt)) ?? reply.code(204).send(),
+  );
+
+  app.delete('/rounds/:id/players/me', { schema: { params: idParams } }, async (request, reply) => {
+    await editing(request, leaveRound);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,125 @@
+import { endOf } from './booking.js';
+import { HOUR_MS, koreanDate, toMs } from './time.js';
+
+export const ROUND_LENGTHS = [9, 18];
+export const MIN_STROKES = 1;
+export const MAX_STROKES = 15;
+export const MAX_GUEST_NAME = 20;
+
+/** How many earlier rounds a round is compared with, at most. */
+export const COMPARED_ROUNDS = 5;
+
+/** How long after a booking's end its scores may reach the server and still be verified by it. */
+export const UPLOAD_WINDOW_MS = 48 * HOUR_MS;
+
+const NINE = 9;
+
+export const sumOf = (numbers) => numbers.reduce((sum, number) => sum + (number ?? 0), 0);
+
+/** The pars of a round: the front nine of a long course, or two loops of a short one. */
+export const parsFor = (course, holes) =>
+  Array.from({ length: holes }, (_, hole) => course.pars[hole % course.pars.length]);
+
+/** One player's strokes for `holes` holes: those given, cut short or padded with blanks. */
+export const strokesFor = (holes, given = []) =>
+  Array.from({ length: holes }, (_, hole) => given[hole] ?? null);
+
+/**
+ * A hole's strokes after one tap of a stepper. The first tap gives par; one below the minimum is blank.
+ * @param {number | null} strokes
+ * @param {1 | -1} step
+ */
+export function stepStrokes(strokes, step, par) {
+  if (strokes === null) return par;
+  return strokes + step < MIN_STROKES ? null : Math.min(strokes + step, MAX_STROKES);
+}
+
+/**
+ * One player's figures over the holes that have strokes.
+ * @param {(number | null)[]} strokes
+ * @param {number[]} pars from `parsFor`
+ */
+export function scoreOf(strokes, pars) {
+  const total = sumOf(strokes);
+  const parsPlayed = pars.filter((_, hole) => strokes[hole] !== null);
+  return {
+    total,
+    toPar: total - sumOf(parsPlayed),
+    lastNine: sumOf(strokes.slice(-NINE)),
+    holesPlayed: parsPlayed.length,
+  };
+}
+
+/** Strokes to par as a scorecard writes them, to one decimal at most: `+3`, `0`, `−1.5`. */
+export function formatToPar(toPar) {
+  const size = Math.round(Math.abs(toPar) * 10) / 10;
+  return size === 0 ? '0' : `${toPar > 0 ? '+' : '−'}${size}`;
+}
+
+/** Whether nobody has a blank hole. */
+export const isComplete = ({ players }) => players.every(({ strokes }) => !strokes.includes(null));
+
+/** Strokes to par per nine holes, from sums over any number of rounds. */
+export const toParPerNine = ({ toPar, holes }) => (toPar * NINE) / holes;
+
+/** Sorts rounds as every list shows them. */
+export const latestFirst = (a, b) => toMs(b.playedAt) - toMs(a.playedAt) || (a.id < b.id ? 1 : -1);
+
+/** A user's strokes in a round, if they played in it. */
+export const strokesOf = (round, userId) =>
+  round.players.find((player) => player.userId === userId)?.strokes;
+
+/**
+ * A player's round against their previous complete rounds on that course and length.
+ * @param {object[]} known any of that player's rounds, each once
+ * @returns {{rounds: number, holeAverages: number[], averageTotal: number, change: number | null}
+ *   | null} null with no earlier round. `change` is null while the player has a blank hole.
+ */
+export function compareRound(round, known, userId) {
+  const earlier = known
+    .filter(
+      (other) =>
+        other.courseId === round.courseId &&
+        other.holes === round.holes &&
+        toMs(other.playedAt) < toMs(round.playedAt) &&
+        isComplete(other),
+    )
+    .sort(latestFirst)
+    .slice(0, COMPARED_ROUNDS)
+    .map((other) => strokesOf(other, userId));
+  if (earlier.length === 0) return null;
+
+  const strokes = strokesOf(round, userId);
+  const averageOf = (figure) => sumOf(earlier.map(figure)) / earlier.length;
+  const averageTotal = averageOf(sumOf);
+  return {
+    rounds: earlier.length,
+    holeAverages: strokes.map((_, hole) => averageOf((other) => other[hole])),
+    averageTotal,
+    change: strokes.includes(null) ? null : sumOf(strokes) - averageTotal,
+  };
+}
+
+/** Whether an instant is on a booking's day, once it has started. A booking may pass midnight. */
+export const isDuringBookingDay = (booking, instant) =>
+  toMs(instant) >= toMs(booking.start) &&
+  (koreanDate(instant) === koreanDate(booking.start) || toMs(instant) <= endOf(booking));
+
+/**
+ * Why a round is not verified, or null when it is. Staff's word comes before the booking's.
+ * @param {{review: 'confirmed' | 'rejected' | null, venueId: string, playedAt: Date,
+ *   receivedAt: Date, playerCount: number}} round `receivedAt` is when these scores reached the server
+ * @param {{status, venueId, start, durationMin, players}} [booking] the owner's own
+ */
+export function whyUnverified(round, booking, now) {
+  if (round.review) return round.review === 'confirmed' ? null : 'rejected';
+  if (!booking) return 'no_booking';
+  if (booking.status === 'no_show') return 'no_show';
+  if (!['confirmed', 'completed'].includes(booking.status)) return 'booking_not_paid';
+  if (booking.venueId !== round.venueId) return 'other_venue';
+  if (toMs(now) < toMs(booking.start)) return 'booking_not_started';
+  if (!isDuringBookingDay(booking, round.playedAt)) return 'outside_booking';
+  if (round.playerCount > booking.players) return 'too_many_players';
+  if (toMs(round.receivedAt) > endOf(booking) + UPLOAD_WINDOW_MS) return 'sent_late';
+  return null;
+}
