@@ -32,6 +32,14 @@ function stopWaiting() {
   if (usePositionStore.getState().status === 'locating') withoutPosition('silent');
 }
 
+let patience;
+
+function startWaiting() {
+  if (!usePositionStore.getState().position) withoutPosition('locating');
+  clearTimeout(patience);
+  patience = setTimeout(stopWaiting, PATIENCE_MS);
+}
+
 async function readPosition({ ask }) {
   const access = await locationAccess({ ask });
   if (access === 'denied' && !ask) return;
@@ -39,6 +47,8 @@ async function readPosition({ ask }) {
   if (!(await isLocationSwitchedOn())) return withoutPosition('off');
   if (access === 'denied') return withoutPosition('denied');
 
+  // The time spent on the prompt, or in Settings, does not count.
+  startWaiting();
   const known = await lastKnownFix();
   if (known) accept(known, access);
   accept(await currentFix(), access);
@@ -47,12 +57,9 @@ async function readPosition({ ask }) {
 /** Updates the position if the player already allows it, and never shows a prompt. */
 export const refreshPosition = () => readPosition({ ask: false }).catch(stopWaiting);
 
-let patience;
-
 /** Asks for permission and finds the player. A fix that comes after we stop waiting still counts. */
-export async function locatePlayer() {
-  if (!usePositionStore.getState().position) withoutPosition('locating');
-  clearTimeout(patience);
-  patience = setTimeout(stopWaiting, PATIENCE_MS);
-  await readPosition({ ask: true }).catch(stopWaiting);
+export function locatePlayer() {
+  // A browser's prompt also waits for the position, so it too may never answer.
+  startWaiting();
+  return readPosition({ ask: true }).catch(stopWaiting);
 }

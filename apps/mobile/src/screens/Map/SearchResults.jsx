@@ -8,6 +8,20 @@ import { Section } from '../../components/Section';
 import { regionName } from '../../helpers/venueFinder.helper';
 import { mapStyles as styles } from '../../styles/map.styles';
 
+function ResultGroup({ title, icon, rows }) {
+  if (rows.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {rows.map(({ id, ...row }) => (
+          <ListRow key={id} icon={icon} {...row} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 export function SearchResults({ results: { regions, venues }, onRegionPress, onVenuePress }) {
   const { t, i18n } = useTranslation('map');
 
@@ -20,36 +34,26 @@ export function SearchResults({ results: { regions, venues }, onRegionPress, onV
       contentContainerStyle={styles.results}
       keyboardShouldPersistTaps="handled"
     >
-      {regions.length > 0 && (
-        <Section title={t('regions')}>
-          <RowGroup>
-            {regions.map((region) => (
-              <ListRow
-                key={region.name}
-                icon={mdiMapMarkerRadiusOutline}
-                title={regionName(region, i18n.language)}
-                description={formerly(region)}
-                onPress={() => onRegionPress(region)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {venues.length > 0 && (
-        <Section title={t('venues')}>
-          <RowGroup>
-            {venues.map((venue) => (
-              <ListRow
-                key={venue.id}
-                icon={mdiGolf}
-                title={venue.name}
-                description={venue.address}
-                onPress={() => onVenuePress(venue)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <ResultGroup
+        title={t('regions')}
+        icon={mdiMapMarkerRadiusOutline}
+        rows={regions.map((region) => ({
+          id: region.name,
+          title: regionName(region, i18n.language),
+          description: formerly(region),
+          onPress: () => onRegionPress(region),
+        }))}
+      />
+      <ResultGroup
+        title={t('venues')}
+        icon={mdiGolf}
+        rows={venues.map((venue) => ({
+          id: venue.id,
+          title: venue.name,
+          description: venue.address,
+          onPress: () => onVenuePress(venue),
+        }))}
+      />
       {regions.length + venues.length === 0 && (
         <EmptyView icon={mdiMagnify} title={t('noMatch')} message={t('noMatchHint')} />
       )}
