@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { InvalidArgumentError, program } from 'commander';
+import { InvalidArgumentError, Option, program } from 'commander';
 import { StartProblem } from '../src/commands/problem.js';
 import { VERSION } from '../src/version.js';
 
@@ -10,6 +10,13 @@ function parsePort(value) {
   return Number(value);
 }
 
+function parseHost(value) {
+  // Node takes a blank host for every interface.
+  if (!value.trim())
+    throw new InvalidArgumentError('Give an address, such as 127.0.0.1 or 0.0.0.0.');
+  return value.trim();
+}
+
 program.name('screen-park-golf').version(VERSION);
 
 // Each command loads on use, so that `serve` never holds the demo's code.
@@ -17,16 +24,32 @@ program
   .command('demo')
   .description('run with sample data, stand-in sign-ins and test payments')
   .option('--port <number>', 'port to listen on; 0 picks a free one', parsePort, 3000)
-  .option('--host <address>', 'address to listen on', '127.0.0.1')
+  .option('--host <address>', 'address to listen on', parseHost, '127.0.0.1')
   .option('--data <folder>', 'where to keep the database; :memory: keeps nothing', '.data')
   .action(async (options) => (await import('../src/commands/demo.js')).demo(options));
 
 program
   .command('serve')
   .description('run in production, configured by the environment')
-  .option('--port <number>', 'port to listen on', parsePort, 3000)
-  .option('--host <address>', 'address to listen on', '127.0.0.1')
+  .addOption(
+    new Option('--port <number>', 'port to listen on')
+      .env('PORT')
+      .argParser(parsePort)
+      .default(3000),
+  )
+  .addOption(
+    new Option('--host <address>', 'address to listen on')
+      .env('HOST')
+      .argParser(parseHost)
+      .default('127.0.0.1'),
+  )
   .action(async (options) => (await import('../src/commands/serve.js')).serve(options));
+
+program
+  .command('create-admin')
+  .description('make an e-mail address an admin of the database at DATABASE_URL')
+  .argument('<email>')
+  .action(async (email) => (await import('../src/commands/create-admin.js')).createAdmin(email));
 
 try {
   await program.parseAsync();

@@ -1,20 +1,55 @@
 import { buildApp } from '../app.js';
+import { createKakao } from '../clients/kakao.js';
+import { createMailer } from '../clients/mailer.js';
 import { createClock } from '../clock.js';
 import { openPostgres } from '../db/postgres.js';
 import { loadGateway } from '../gateways/index.js';
+import { logOptions } from '../http/logging.js';
 import { prepareDatabase, runUntilStopped } from './lifecycle.js';
-import { StartProblem } from './problem.js';
+import { explainedBy } from './problem.js';
+import { readSettings } from './settings.js';
+
+// For a request to arrive in full, so that a slow sender cannot keep a connection forever.
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/**
+ * The production server, not yet listening.
+ * @param {object} settings from `readSettings`
+ * @param {{db, clock, gateway}} world
+ * @param {object} [logStream] standard output by default
+ */
+export function buildProductionApp(settings, world, logStream) {
+  const { kakao, mail, seller, rateLimitPerMinute, trustProxy, logLevel } = settings;
+  return buildApp(
+    {
+      ...world,
+      kakao: kakao && createKakao(kakao),
+      mailer: mail && createMailer(mail),
+      settings: { demo: false, seller, rateLimitPerMinute },
+    },
+    {
+      ...logOptions({ level: logLevel, stream: logStream }),
+      trustProxy,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      // While stopping, a request on a connection that is still open gets a real answer.
+      return503OnClosing: false,
+    },
+  );
+}
 
 /** @param {{host: string, port: number}} options */
 export async function serve({ host, port }) {
   const { env } = process;
-  const missing = ['DATABASE_URL', 'PAYMENT_GATEWAY'].filter((name) => !env[name]);
-  if (missing.length > 0) throw new StartProblem(`Set ${missing.join(' and ')}.`);
-
-  const db = openPostgres(env.DATABASE_URL);
+  const settings = readSettings(env);
+  const db = openPostgres(settings.databaseUrl, { poolSize: settings.poolSize });
   await prepareDatabase(db, 'serve');
-  const gateway = await loadGateway(env.PAYMENT_GATEWAY, { db, env });
-  const settings = { demo: false, kakaoSignIn: 'off', corsOrigins: false, seller: {} };
-  const app = await buildApp({ db, clock: createClock(), gateway, settings }, { logger: true });
-  await runUntilStopped(app, { host, port, cleanUp: () => db.destroy() });
+  const gateway = await loadGateway(settings.gateway, { db, env }).catch(
+    explainedBy('Cannot load the gateway that PAYMENT_GATEWAY names'),
+  );
+
+  const app = await buildProductionApp(settings, { db, clock: createClock(), gateway });
+  for (const notice of settings.notices) app.log.warn(notice);
+  if (gateway.testMode) app.log.warn('Payments are tests: bookings are confirmed for no money.');
+  const address = await runUntilStopped(app, { host, port, cleanUp: () => db.destroy() });
+  console.error(`Screen Park Golf: ${address}/app/`);
 }

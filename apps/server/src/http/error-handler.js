@@ -1,3 +1,4 @@
+import { isOutage } from '../db/outage.js';
 import { Refusal, invalid, notFound } from './errors.js';
 
 const CODES_BY_STATUS = {
@@ -22,12 +23,17 @@ function toRefusal(error) {
   return null;
 }
 
+const faultOf = (error) =>
+  isOutage(error)
+    ? new Refusal(503, 'unavailable', 'The database is not answering. Try again shortly.')
+    : new Refusal(500, 'internal_error', 'Something went wrong on our side.');
+
 /** Gives every failure the one error shape, and keeps the inside of unexpected ones in the log. */
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error);
   if (!refusal) request.log.error({ err: error }, 'request failed');
-  const { statusCode, code, message, details } =
-    refusal ?? new Refusal(500, 'internal_error', 'Something went wrong on our side.');
+  const { statusCode, code, message, details } = refusal ?? faultOf(error);
+  if (details.retryAfterSeconds) reply.header('Retry-After', details.retryAfterSeconds);
   return reply.code(statusCode).send({ ...details, code, message });
 }
 

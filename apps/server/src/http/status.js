@@ -3,9 +3,12 @@ import { z } from 'zod';
 
 const detail = z.string().nullable();
 
+const signInMethod = z.enum(['real', 'stand-in', 'off']);
+
 const configSchema = z.object({
   demo: z.boolean(),
-  kakaoSignIn: z.enum(['real', 'stand-in', 'off']),
+  kakaoSignIn: signInMethod,
+  emailSignIn: signInMethod,
   gateway: z.string(),
   testPayments: z.boolean(),
   seller: z.object({
@@ -19,8 +22,9 @@ const configSchema = z.object({
 });
 
 /** What a client or a load balancer may ask about the server itself. */
-export async function statusRoutes(app, { db, gateway, settings }) {
+export async function statusRoutes(app, { db, gateway, kakao, mailer, settings }) {
   const config = { access: 'public' };
+  const offered = settings.demo ? 'stand-in' : 'real';
 
   app.get(
     '/health',
@@ -33,6 +37,8 @@ export async function statusRoutes(app, { db, gateway, settings }) {
 
   app.get('/config', { config, schema: { response: { 200: configSchema } } }, async () => ({
     ...settings,
+    kakaoSignIn: kakao ? offered : 'off',
+    emailSignIn: mailer ? offered : 'off',
     gateway: gateway.name,
     testPayments: gateway.testMode,
   }));

@@ -2,6 +2,7 @@ import { Refusal } from '../../http/errors.js';
 import { restoreAllowance, spendAllowance } from './allowances.js';
 import { CODE_MINUTES, newCode, redeemCode, saveCode } from './email-codes.js';
 import { startSession } from './sessions.js';
+import { forgetUnlink } from './unlinks.js';
 import { emailAuthId, findOrCreateUser, kakaoAuthId, makeAdmin, readUser } from './users.js';
 
 /** In the demo, and only there, whoever signs in with this address is an admin. */
@@ -39,10 +40,11 @@ const openSession = ({ db, clock }, authId) =>
   });
 
 export async function signInWithKakao(ctx, accessToken) {
-  const { kakao, log } = ctx;
+  const { db, kakao, log } = ctx;
   assertOffered(kakao, 'Kakao');
   const kakaoId = await kakao.identify(accessToken).catch(outageOf(log, 'Kakao'));
   if (!kakaoId) throw new Refusal(401, 'invalid_kakao_token', 'Kakao did not accept this login.');
+  await forgetUnlink(db, kakaoId);
   return openSession(ctx, kakaoAuthId(kakaoId));
 }
 

@@ -41,7 +41,8 @@ export async function findOrCreateUser(db, authId, now) {
   const user = await db
     .insertInto('users')
     .values({ authId, createdAt: now })
-    .onConflict((taken) => taken.column('authId').doUpdateSet({ authId }))
+    // An update that changes nothing, so that an existing row is returned too.
+    .onConflict((taken) => taken.column('authId').doUpdateSet({ deletedAt: null }))
     .returning('id')
     .executeTakeFirstOrThrow();
   return user.id;

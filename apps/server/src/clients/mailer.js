@@ -1,0 +1,28 @@
+import { createTransport } from 'nodemailer';
+
+// For each step of the exchange. The app itself gives up after 15 seconds.
+const TIMEOUT_MS = 5000;
+
+/**
+ * Sends mail through the operator's SMTP server.
+ * @param {{url: string, from: string, timeoutMs?: number}} options
+ */
+export function createMailer({ url, from, timeoutMs = TIMEOUT_MS }) {
+  const transport = createTransport({
+    url,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
+
+  return {
+    /** @param {{to: string, subject: string, text: string}} message */
+    send: (message) =>
+      transport.sendMail({ ...message, from }).catch((error) => {
+        if (!error.response) throw error;
+        // A server's reply can quote the address or the message, so only its number is passed on.
+        throw new Error(`The mail server answered ${error.responseCode} to ${error.command}`);
+      }),
+  };
+}

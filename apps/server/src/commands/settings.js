@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { StartProblem } from './problem.js';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+const SELLER_SETTINGS = {
+  name: 'SELLER_NAME',
+  representative: 'SELLER_REPRESENTATIVE',
+  registrationNumber: 'SELLER_REGISTRATION_NUMBER',
+  mailOrderNumber: 'SELLER_MAIL_ORDER_NUMBER',
+  address: 'SELLER_ADDRESS',
+  phone: 'SELLER_PHONE',
+};
+
+const SIGN_IN_SETTINGS = {
+  Kakao: ['KAKAO_APP_ID', 'KAKAO_ADMIN_KEY'],
+  'E-mail': ['SMTP_URL', 'MAIL_FROM'],
+};
+
+const matching = (pattern, expected) => z.string().regex(pattern, `must be ${expected}`);
+
+const wholeNumber = (min, max) =>
+  z
+    .string()
+    .refine(
+      (text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
+      `must be a whole number from ${min} to ${max}`,
+    )
+    .transform(Number);
+
+// Trusting every address would let a caller choose its own with X-Forwarded-For.
+const proxy = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])])
+  .refine((range) => !range.endsWith('/0'));
+
+const proxies = z
+  .string()
+  .transform((list) => list.split(/\s*,\s*/))
+  .refine(
+    (list) => list.every((entry) => proxy.safeParse(entry).success),
+    'must list your proxies: addresses, ranges such as 10.0.0.0/8, loopback or uniquelocal',
+  );
+
+const databaseSchema = z.object({
+  DATABASE_URL: matching(/^postgres(ql)?:\/\//, 'a postgres:// address'),
+});
+
+const serveSchema = databaseSchema.extend({
+  PAYMENT_GATEWAY: z.string(),
+  DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
+  TRUST_PROXY: proxies.optional(),
+  RATE_LIMIT_PER_MINUTE: wholeNumber(0, 1_000_000_000).default(1200),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  KAKAO_APP_ID: matching(/^\d+$/, "the Kakao app's numeric id, not one of its keys").optional(),
+  KAKAO_ADMIN_KEY: matching(/^[\w-]+$/, "the Kakao app's admin key").optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// address' })
+    .optional(),
+  MAIL_FROM: matching(
+    /^([^\s<>@]+@[^\s<>@]+|[^<>\n]*<[^\s<>@]+@[^\s<>@]+>)$/,
+    'an e-mail address, or a name and <address>',
+  ).optional(),
+});
+
+/** A variable that is set but blank counts as not set. */
+const givenIn = (env) =>
+  Object.fromEntries(
+    Object.entries(env)
+      .map(([name, value]) => [name, value.trim()])
+      .filter(([, value]) => value),
+  );
+
+const missingFrom = (given, names) => names.filter((name) => !given[name]);
+
+/** Names every problem at once, and never quotes a value, which may be a password. */
+function parse(schema, given, otherProblems = []) {
+  const { data, error } = schema.safeParse(given);
+  const problems = (error?.issues ?? [])
+    .map(({ path: [name], message }) => `${name} ${given[name] ? message : 'is not set'}.`)
+    .concat(otherProblems);
+  if (problems.length > 0) throw new StartProblem(problems.join('\n'));
+  return data;
+}
+
+export const readDatabaseUrl = (env) => parse(databaseSchema, givenIn(env)).DATABASE_URL;
+
+/**
+ * Checks and groups the settings of `serve`.
+ * @returns {object} with `notices`, which name what is left out and what follows from that
+ */
+export function readSettings(env) {
+  const given = givenIn(env);
+  const halfSet = [];
+  const notices = [];
+  for (const [method, names] of Object.entries(SIGN_IN_SETTINGS)) {
+    const missing = missingFrom(given, names);
+    if (missing.length === names.length) {
+      notices.push(`${method} sign-in is off. Set ${names.join(' and ')}.`);
+    } else if (missing.length > 0) {
+      halfSet.push(`${missing} is not set. ${method} sign-in needs ${names.join(' and ')}.`);
+    }
+  }
+  const values = parse(serveSchema, given, halfSet);
+
+  const missingSeller = missingFrom(given, Object.values(SELLER_SETTINGS));
+  if (missingSeller.length > 0) {
+    notices.push(`Statements lack some of the seller's details. Set ${missingSeller.join(', ')}.`);
+  }
+  return {
+    databaseUrl: values.DATABASE_URL,
+    poolSize: values.DATABASE_POOL_SIZE,
+    gateway: values.PAYMENT_GATEWAY,
+    trustProxy: values.TRUST_PROXY,
+    rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    logLevel: values.LOG_LEVEL,
+    kakao: values.KAKAO_APP_ID && { appId: values.KAKAO_APP_ID, adminKey: values.KAKAO_ADMIN_KEY },
+    mail: values.SMTP_URL && { url: values.SMTP_URL, from: values.MAIL_FROM },
+    seller: Object.fromEntries(
+      Object.entries(SELLER_SETTINGS).map(([field, name]) => [field, given[name] ?? null]),
+    ),
+    notices,
+  };
+}

@@ -1,0 +1,10 @@
+// The network's codes, then PostgreSQL's: connection faults, no free connection, a shutdown or
+// restart, and a former primary that is now read-only.
+const OUTAGE_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|0800\d|53300|57P0[1-3]|25006)$/;
+// The driver's own errors have no code.
+const OUTAGE_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
+
+/** Whether an error says that the database is out of reach for now, and not that a query is wrong. */
+export const isOutage = (error) =>
+  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

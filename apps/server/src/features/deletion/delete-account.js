@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { conflict } from '../../http/errors.js';
+import { lockUser } from '../../http/idempotency.js';
+import { orderUnlink } from '../accounts/unlinks.js';
+import { kakaoIdIn } from '../accounts/users.js';
+import { releaseHold } from '../reservations/cancel.js';
+import { isUpcomingAt, lockReservation } from '../reservations/queries.js';
+
+/** A capture still under way finds its hold gone, and is refunded in full. */
+async function releaseHolds(ctx, trx, userId) {
+  const holds = await trx
+    .selectFrom('reservations')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', sql.lit('pending_payment'))
+    .orderBy('venueId')
+    .execute();
+  for (const { id } of holds) {
+    const locked = await lockReservation(ctx, trx, id);
+    if (locked.reservation.status === 'pending_payment') await releaseHold(trx, locked);
+  }
+}
+
+async function assertNothingBooked(trx, userId, now) {
+  const booked = await trx
+    .selectFrom('reservations')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'confirmed')
+    .where(isUpcomingAt(now))
+    .orderBy('startAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!booked) return;
+  throw conflict('upcoming_reservation', 'Cancel the upcoming paid reservation first.', {
+    reservationId: booked.id,
+  });
+}
+
+/** Leaves a bare id, for payment records and rankings to point at. */
+async function eraseUser(trx, userId, now) {
+  for (const table of ['sessions', 'staffVenues', 'idempotencyKeys']) {
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  await trx
+    .updateTable('users')
+    .set({ authId: null, nickname: null, nicknameKey: null, homeVenueId: null })
+    .set({ role: 'player', deletedAt: now })
+    .where('id', '=', userId)
+    .execute();
+}
+
+/**
+ * Deletes an account whole or not at all.
+ * @returns {Promise<string[]>} the ids of the entries withdrawn, whose refunds are now due
+ */
+export const deleteAccount = (ctx, userId) =>
+  ctx.db.transaction().execute(async (trx) => {
+    await lockUser(trx, userId);
+    const entryIds = [];
+    await releaseHolds(ctx, trx, userId);
+    // Checked once the holds are locked, so that none can turn into a booking afterwards.
+    const now = ctx.clock.now();
+    await assertNothingBooked(trx, userId, now);
+
+    const { authId } = await trx
+      .selectFrom('users')
+      .select('authId')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const kakaoId = kakaoIdIn(authId);
+    if (kakaoId) await orderUnlink(trx, kakaoId, now);
+    await eraseUser(trx, userId, now);
+    return entryIds;
+  });
