@@ -1,4 +1,5 @@
-import { addMinutes, toMs } from '@screen-park-golf/domain/time';
+import { endOf } from '@screen-park-golf/domain/booking';
+import { toMs } from '@screen-park-golf/domain/time';
 import { palette } from '../theme/tokens';
 
 const LINE = {
@@ -7,8 +8,6 @@ const LINE = {
   main: { size: 17, bold: true, color: palette.onInk },
   detail: { size: 15, bold: false, color: palette.onInkMuted },
 };
-
-const endOf = ({ start, durationMin }) => addMinutes(start, durationMin);
 
 /**
  * What the home screen widget shows from now on: each confirmed reservation until it ends, and

@@ -53,6 +53,8 @@ export function CapsuleTabBar({ state, descriptors, navigation, insets }) {
                 />
                 <AppText
                   variant="tab"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   tone={selected ? 'onInk' : 'onInkMuted'}
                   maxFontSizeMultiplier={TAB_LABEL_MAX_SCALE}
                 >

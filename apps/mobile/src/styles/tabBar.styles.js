@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { floatingShadow, palette, radius, space } from '../theme/tokens';
 
 export const tabBarStyles = StyleSheet.create({
-  ground: { paddingHorizontal: space.md, paddingTop: space.xs, backgroundColor: palette.page },
+  ground: { paddingHorizontal: space.sm, paddingTop: space.xs, backgroundColor: palette.page },
   capsule: {
     padding: space.xs,
     borderRadius: radius.full,

@@ -18,5 +18,5 @@ export const toneStyles = StyleSheet.create({
 export const flowStyles = StyleSheet.create({
   // Text in a row wraps instead of pushing its neighbours off the screen.
   wrapping: { flexShrink: 1 },
-  center: { textAlign: 'center' },
+  center: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -61,5 +61,5 @@ export const textStyles = {
   strong: face(17, 25, '600'),
   label: face(15, 21, '600'),
   caption: face(15, 21, '400'),
-  tab: face(12, 17, '600', Math.min(FONT_SIZE_FACTOR, TAB_LABEL_MAX_SCALE)),
+  tab: face(12, 17, '500', Math.min(FONT_SIZE_FACTOR, TAB_LABEL_MAX_SCALE)),
 };

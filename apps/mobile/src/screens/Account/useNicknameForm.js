@@ -38,7 +38,7 @@ export function useNicknameForm(initial = '') {
       onChangeText,
       autoCapitalize: 'none',
       autoCorrect: false,
-      maxLength: 60,
+      maxLength: 160,
     },
   };
 }
