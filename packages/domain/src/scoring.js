@@ -25,13 +25,13 @@ export const strokesFor = (holes, given = []) =>
   Array.from({ length: holes }, (_, hole) => given[hole] ?? null);
 
 /**
- * A hole's strokes after one tap of a stepper. The first tap gives par; one below the minimum is blank.
+ * A hole's strokes after one tap of a stepper. The first tap, up or down, gives par.
  * @param {number | null} strokes
  * @param {1 | -1} step
  */
 export function stepStrokes(strokes, step, par) {
   if (strokes === null) return par;
-  return strokes + step < MIN_STROKES ? null : Math.min(strokes + step, MAX_STROKES);
+  return Math.min(Math.max(strokes + step, MIN_STROKES), MAX_STROKES);
 }
 
 /**

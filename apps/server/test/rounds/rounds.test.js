@@ -171,6 +171,13 @@ describe('companions', () => {
     round = await addRound(player, place, { players });
   });
 
+  test('are found by their whole nickname, however it is typed', async () => {
+    const { id } = await server.newUser({ nickname: '버디Kim' });
+    const find = (typed) => player.get(`/players?nickname=${encodeURIComponent(typed)}`);
+    assert.deepEqual(bodyOf(await find(' 버디KIM '.normalize('NFD'))), { id, nickname: '버디Kim' });
+    assertRefused(await find('버디'), 404, 'not_found');
+  });
+
   test('see the round read-only, and nobody else sees it', async () => {
     const outsider = await server.newUser();
     const url = `/rounds/${round.id}`;

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET, palette, radius, space } from '../theme/tokens';
+
+export const scoreSheetStyles = StyleSheet.create({
+  totals: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: palette.ink,
+  },
+  stackedTotals: { flexDirection: 'column', borderRadius: radius.card },
+  total: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
+  totalColumn: { flexBasis: 0 },
+  holes: { gap: space.sm, padding: space.lg },
+  hole: { gap: space.sm, padding: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stackedLine: { flexDirection: 'column', alignItems: 'stretch' },
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  step: { width: 52, height: 52, borderRadius: radius.control, backgroundColor: palette.fill },
+  strokes: { minWidth: MIN_TARGET },
+});
