@@ -3,13 +3,15 @@ import { isInKorea } from '../geo.js';
 import { DAY_TYPES, findRateProblem } from '../pricing.js';
 import { findOverrunningDay } from '../schedule.js';
 import { WEEKDAYS } from '../time.js';
-import { date, decimal, fromTime, optionalText, text, toTime, won } from './fields.js';
+import { date, decimal, fromTime, id, optionalText, text, toTime, won } from './fields.js';
 
 export const BAY_STATUSES = ['open', 'maintenance'];
 
-export const bayInput = z.object({ name: text(30), status: z.enum(BAY_STATUSES).default('open') });
+const MAX_BAYS = 50;
 
-export const venueFields = z.object({
+const bayInput = z.object({ name: text(30), status: z.enum(BAY_STATUSES).default('open') });
+
+const venueFields = z.object({
   name: text(60),
   address: text(200),
   lat: decimal,
@@ -24,7 +26,7 @@ export const venueFields = z.object({
     .array(z.object({ date, reason: optionalText(100) }))
     .max(400)
     .default([]),
-  bays: z.array(bayInput).min(1).max(50),
+  bays: z.array(bayInput).min(1).max(MAX_BAYS),
   rates: z
     .array(z.object({ dayType: z.enum(DAY_TYPES), fromTime, toTime, pricePer30Min: won(1) }))
     .max(96),
@@ -35,14 +37,15 @@ export const venueFields = z.object({
   entranceNote: optionalText(200),
 });
 
-const firstRepeat = (values) => values.findIndex((value, index) => values.indexOf(value) < index);
+const firstRepeat = (values) =>
+  values.findIndex((value, index) => value !== undefined && values.indexOf(value) < index);
 
 /**
  * Adds the rules that span a venue's fields. Each issue's `params.problem` names the broken rule,
  * so that a form can word it in its own language.
  * @param {z.ZodObject} fields `venueFields`, or an extension of it
  */
-export const withVenueRules = (fields) =>
+const withVenueRules = (fields) =>
   fields.superRefine(
     (venue, context) => {
       const refuse = (path, message, params) =>
@@ -63,6 +66,7 @@ export const withVenueRules = (fields) =>
 
       for (const [list, field] of [
         ['bays', 'name'],
+        ['bays', 'id'],
         ['closures', 'date'],
       ]) {
         const index = firstRepeat(venue[list].map((item) => item[field]));
@@ -73,3 +77,18 @@ export const withVenueRules = (fields) =>
   );
 
 export const venueInput = withVenueRules(venueFields);
+
+/** Sent back from a `bookings_affected` refusal, to say that staff have seen those bookings. */
+export const acknowledgement = z.object({ acknowledgement: text(100).optional() });
+
+/** A whole venue as it should be. A bay without an `id` is new, and one left out is removed. */
+export const venueEdit = withVenueRules(
+  venueFields.extend({
+    ...acknowledgement.shape,
+    bays: z
+      .array(bayInput.extend({ id: id.optional() }))
+      .min(1)
+      .max(MAX_BAYS),
+    version: text(100),
+  }),
+);

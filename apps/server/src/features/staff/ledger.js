@@ -1,0 +1,114 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { totalOf } from '@screen-park-golf/domain/pricing';
+import { id, instant } from '@screen-park-golf/domain/schemas/fields';
+import { ledgerFilter } from '@screen-park-golf/domain/schemas/staff';
+import { DAY_MINUTES, koreanInstant } from '@screen-park-golf/domain/time';
+import { fetchPage, listOf, pageQuery } from '../../http/paging.js';
+import { atOwnVenues } from './conditions.js';
+import { ledgerLineSchema, ledgerTotalsSchema, stuckRefundSchema } from './schemas.js';
+
+const PAYMENT_COLUMNS = [
+  'payments.id as paymentId',
+  'payments.purpose',
+  'payments.refId',
+  'payments.title',
+  'payments.venueId',
+  'payments.providerRef',
+  sql`(select name from venues where id = payments.venue_id)`.as('venueName'),
+  sql`(select nickname from users where id = payments.user_id)`.as('nickname'),
+  sql`(select code from reservations where id = payments.ref_id)`.as('code'),
+];
+
+const ledgerWithin = (db, user, { from, to, venueId }) =>
+  db
+    .selectFrom('ledger')
+    .where('at', '>=', new Date(koreanInstant(from)))
+    .where('at', '<', new Date(koreanInstant(to, DAY_MINUTES)))
+    .where(atOwnVenues(user, 'ledger.venueId', venueId));
+
+/**
+ * The ledger lines that a user may see, oldest first, each with what it was paid for.
+ * @param {object} filter as parsed by the domain's `ledgerFilter`
+ */
+export const selectLines = (db, user, filter) =>
+  ledgerWithin(db, user, filter)
+    .innerJoin('payments', 'payments.id', 'ledger.paymentId')
+    .select(['ledger.id', 'at', 'ledger.amountKRW', ...PAYMENT_COLUMNS])
+    .select(sql`(select reason from refunds where id = ledger.refund_id)`.as('reason'))
+    .orderBy('at')
+    .orderBy('ledger.id');
+
+export const sortKeyOfLine = (line) => [line.at, line.id];
+
+/** Continues `selectLines` past a sort key, if there is one. */
+export const linesAfter = (lines, sortKey) =>
+  sortKey ? lines.where(sql`(at, ledger.id) > (${sortKey[0]}, ${sortKey[1]})`) : lines;
+
+/** One statement, so that the sums by venue and by date agree while money moves. */
+async function readTotals(db, user, filter) {
+  const date = sql`(at at time zone 'Asia/Seoul')::date`;
+  const rows = await ledgerWithin(db, user, filter)
+    .select([
+      date.as('date'),
+      'venueId',
+      sql`(select name from venues where id = venue_id)`.as('venueName'),
+      sql`sum(greatest(amount_krw, 0))`.as('chargedKRW'),
+      sql`sum(greatest(-amount_krw, 0))`.as('refundedKRW'),
+      sql`sum(amount_krw)`.as('netKRW'),
+    ])
+    .groupBy(sql`grouping sets ((${date}), (venue_id))`)
+    .orderBy('date')
+    .orderBy('venueName')
+    .execute();
+  const byDate = rows.filter((row) => row.date);
+  const sums = Object.keys(ledgerTotalsSchema.shape.total.shape).map((field) => [
+    field,
+    totalOf(byDate.map((row) => row[field])),
+  ]);
+  return { total: Object.fromEntries(sums), byVenue: rows.filter((row) => !row.date), byDate };
+}
+
+/** A refund is sent as soon as it is decided, so any that is still pending has been held up. */
+const selectStuckRefunds = (db, user, { venueId, cursor }) =>
+  db
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .selectAll('refunds')
+    .select(PAYMENT_COLUMNS)
+    .where('refunds.status', '=', sql.lit('pending'))
+    .where(atOwnVenues(user, 'payments.venueId', venueId))
+    .where('refunds.seq', '>', cursor ?? 0)
+    .orderBy('refunds.seq');
+
+export function ledgerRoutes(app, { db }) {
+  app.get(
+    '/staff/payments',
+    {
+      schema: {
+        querystring: ledgerFilter.safeExtend(pageQuery(z.tuple([instant, z.int()])).shape),
+        response: { 200: listOf(ledgerLineSchema) },
+      },
+    },
+    async ({ user, query }) =>
+      fetchPage(linesAfter(selectLines(db, user, query), query.cursor), query.limit, sortKeyOfLine),
+  );
+
+  app.get(
+    '/staff/payments/totals',
+    { schema: { querystring: ledgerFilter, response: { 200: ledgerTotalsSchema } } },
+    ({ user, query }) => readTotals(db, user, query),
+  );
+
+  app.get(
+    '/staff/refunds/stuck',
+    {
+      schema: {
+        querystring: pageQuery(z.int()).extend({ venueId: id.optional() }),
+        response: { 200: listOf(stuckRefundSchema) },
+      },
+    },
+    async ({ user, query }) =>
+      fetchPage(selectStuckRefunds(db, user, query), query.limit, (refund) => refund.seq),
+  );
+}

@@ -1,0 +1,105 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { conflict, invalid } from '../../http/errors.js';
+import { lockVenue, readVenue } from '../venues/catalog.js';
+import { insertParts } from '../venues/create.js';
+import { venueSchema } from '../venues/schemas.js';
+import { assertAcknowledged } from './affected-bookings.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** A digest of what staff can edit. The row's `revision` would also move with every holiday. */
+const versionOf = (venue) => hash('sha256', JSON.stringify(venueSchema.parse(venue)));
+
+export const withVersion = (venue) => ({ ...venue, version: versionOf(venue) });
+
+/**
+ * Runs some deletions, or undoes them all if any record still refers to what they delete.
+ * @returns {Promise<boolean>} whether they were made
+ */
+async function deleteUnlessReferred(trx, ...deletions) {
+  await sql`savepoint deletion`.execute(trx);
+  try {
+    for (const deletion of deletions) await deletion.execute();
+    return true;
+  } catch (error) {
+    if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
+    await sql`rollback to savepoint deletion`.execute(trx);
+    return false;
+  }
+}
+
+const setArchived = (trx, table, id, archived) =>
+  trx.updateTable(table).set({ archived }).where('id', '=', id).execute();
+
+async function saveBays(trx, venue, bays) {
+  for (const [position, { id, ...fields }] of bays.entries()) {
+    if (id && !venue.bays.some((bay) => bay.id === id)) {
+      throw invalid(`bays.${position}.id`, 'is not a bay of this venue');
+    }
+    const row = { ...fields, position, venueId: venue.id };
+    const write = id
+      ? trx.updateTable('bays').set(row).where('id', '=', id)
+      : trx.insertInto('bays').values(row);
+    await write.execute();
+  }
+  for (const { id } of venue.bays.filter((bay) => !bays.some((kept) => kept.id === bay.id))) {
+    const deleted = await deleteUnlessReferred(trx, trx.deleteFrom('bays').where('id', '=', id));
+    if (!deleted) await setArchived(trx, 'bays', id, true);
+  }
+}
+
+/**
+ * Replaces a venue's details, hours, closures, bays and rates.
+ * @param {object} input as parsed by the domain's `venueEdit`
+ */
+export async function editVenue({ clock }, trx, venueId, input) {
+  const { version, acknowledgement, bays, rates, closures, hours, ...details } = input;
+  const before = await lockVenue(trx, venueId);
+  if (version !== versionOf(before)) {
+    throw conflict('venue_changed', 'Someone else has edited this venue since you opened it.');
+  }
+
+  await trx
+    .updateTable('venues')
+    .set({ ...details, hours: JSON.stringify(hours) })
+    .where('id', '=', venueId)
+    .execute();
+  await saveBays(trx, before, bays);
+  await trx.deleteFrom('rates').where('venueId', '=', venueId).execute();
+  await trx.deleteFrom('closures').where('venueId', '=', venueId).execute();
+  await insertParts(trx, venueId, { rates, closures });
+
+  const after = await readVenue(trx, venueId);
+  await assertAcknowledged(trx, { before, after, now: clock.now() }, acknowledgement);
+  return withVersion(after);
+}
+
+/** Deletes a venue that has no records, and archives one that has. */
+export async function removeVenue({ db, clock }, venueId, acknowledgement) {
+  const outcome = await db.transaction().execute(async (trx) => {
+    const before = await lockVenue(trx, venueId);
+    const after = { ...before, archived: true };
+    await assertAcknowledged(trx, { before, after, now: clock.now() }, acknowledgement);
+    const deleted = await deleteUnlessReferred(
+      trx,
+      trx.deleteFrom('bays').where('venueId', '=', venueId),
+      trx.deleteFrom('venues').where('id', '=', venueId),
+    );
+    if (deleted) return 'deleted';
+    await setArchived(trx, 'venues', venueId, true);
+    return 'archived';
+  });
+  // After the commit, because users are locked before venues everywhere else.
+  await db
+    .updateTable('users')
+    .set({ homeVenueId: null })
+    .where('homeVenueId', '=', venueId)
+    .execute();
+  return { outcome };
+}
+
+export async function restoreVenue(db, venueId) {
+  await setArchived(db, 'venues', venueId, false);
+  return withVersion(await readVenue(db, venueId));
+}

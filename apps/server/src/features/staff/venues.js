@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { acknowledgement, venueEdit } from '@screen-park-golf/domain/schemas/venues';
+import { assertWorksAt } from '../../http/access.js';
+import { listOf } from '../../http/paging.js';
+import { idParams } from '../../http/schemas.js';
+import { findVenue } from '../venues/catalog.js';
+import { atOwnVenues } from './conditions.js';
+import { editableVenueSchema, venueListingSchema } from './schemas.js';
+import { editVenue, removeVenue, restoreVenue, withVersion } from './venue-edits.js';
+
+export function venueRoutes(app, ctx) {
+  const { db } = ctx;
+  const oneVenue = { params: idParams, response: { 200: editableVenueSchema } };
+
+  app.get(
+    '/staff/venues',
+    { schema: { response: { 200: listOf(venueListingSchema) } } },
+    async ({ user }) => ({
+      items: await db
+        .selectFrom('venues')
+        .select(Object.keys(venueListingSchema.shape))
+        .where(atOwnVenues(user, 'id'))
+        .orderBy('archived')
+        .orderBy('name')
+        .execute(),
+      nextCursor: null,
+    }),
+  );
+
+  app.get('/staff/venues/:id', { schema: oneVenue }, async ({ user, params }) => {
+    assertWorksAt(user, params.id);
+    return withVersion(await findVenue(db, params.id));
+  });
+
+  app.put(
+    '/staff/venues/:id',
+    { schema: { ...oneVenue, body: venueEdit } },
+    async ({ user, params, body }) => {
+      assertWorksAt(user, params.id);
+      return db.transaction().execute((trx) => editVenue(ctx, trx, params.id, body));
+    },
+  );
+
+  app.delete(
+    '/staff/venues/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        params: idParams,
+        querystring: acknowledgement,
+        response: { 200: z.object({ outcome: z.enum(['deleted', 'archived']) }) },
+      },
+    },
+    ({ params, query }) => removeVenue(ctx, params.id, query.acknowledgement),
+  );
+
+  app.post(
+    '/staff/venues/:id/restore',
+    { config: { access: 'admin' }, schema: oneVenue },
+    ({ params }) => restoreVenue(db, params.id),
+  );
+}
