@@ -60,7 +60,7 @@ export const aVenue = (overrides) => ({
 /** Confirmed, for 90 minutes at 14:00 on the Friday after `NOW`. */
 export const aReservation = (overrides) => ({
   id: 'reservation-1',
-  code: 'K7M2QX',
+  code: '482913',
   userId: 'user-1',
   venueId: 'venue-1',
   venueName: '시청점',
@@ -76,6 +76,7 @@ export const aReservation = (overrides) => ({
   holdExpiresAt: null,
   cancelReason: null,
   pendingChange: null,
+  netPaidKRW: 18000,
   payments: [],
   createdAt: NOW,
   ...overrides,
