@@ -44,13 +44,12 @@ export function VenueDirections({ venue, style }) {
   const summary =
     choice &&
     `${t(choice.appMissing ? 'browser' : `apps.${choice.app}`)} · ${t(`modes.${choice.mode}`)}`;
-  const name = t('directionsTo', { venue: venue.name });
 
   return (
     <View style={[styles.bar, style]}>
       <Tappable
         testID="directions-go"
-        aria-label={summary ? `${name} ${summary}` : name}
+        aria-label={[venue.name, t('directions'), summary].filter(Boolean).join(' ')}
         style={[styles.segment, styles.go]}
         onPress={directions.start}
       >
