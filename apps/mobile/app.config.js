@@ -7,6 +7,7 @@ const ko = require('./src/locales/ko/common.json');
 const { background } = require('./src/theme/brandMark.json');
 
 const SCHEME = 'screenparkgolf';
+const LOCATION_PROMPT_EN = 'Your location is used to find venues near you. It is not stored.';
 
 /** docs/phone-builds.md lists the settings that this reads from the environment. */
 module.exports = () => {
@@ -23,7 +24,14 @@ module.exports = () => {
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
     locales: {
-      en: { ios: { CFBundleDisplayName: en.appName }, android: { app_name: en.appName } },
+      ko: { ios: { CFBundleDisplayName: ko.appName } },
+      en: {
+        ios: {
+          CFBundleDisplayName: en.appName,
+          NSLocationWhenInUseUsageDescription: LOCATION_PROMPT_EN,
+        },
+        android: { app_name: en.appName },
+      },
     },
     ios: {
       bundleIdentifier: appId,
