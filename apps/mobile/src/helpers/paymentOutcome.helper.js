@@ -14,12 +14,14 @@ const DEAD_ENDS = [
  * @param {{unsure?: boolean}} [facts.attempt] the payment under way
  * @param {{reason: string}} [facts.failure] how the last one ended
  * @param {boolean} facts.closed the server shows nothing left to pay
+ * @param {boolean} facts.capturing the server shows an unresolved payment
  * @param {boolean} facts.timeIsUp
  * @returns {'paying' | 'checking' | 'over' | 'expired' | 'retry' | 'ready'}
  */
-export function checkoutStage({ attempt, failure, closed, timeIsUp }) {
+export function checkoutStage({ attempt, failure, closed, capturing, timeIsUp }) {
   // A capture that began in time can still succeed after the countdown has run out.
   if (attempt) return attempt.unsure || closed || timeIsUp ? 'checking' : 'paying';
+  if (capturing && !failure) return 'checking';
   if (closed || DEAD_ENDS.includes(failure?.reason)) return 'over';
   if (timeIsUp || failure?.reason === 'hold_expired') return 'expired';
   return failure && failure.reason !== 'amount_changed' ? 'retry' : 'ready';

@@ -19,6 +19,7 @@ export function useCheckout({
   termsVersion,
   holdExpiresAt,
   closed,
+  capturing,
   onPaid,
   onClosed,
 }) {
@@ -54,7 +55,7 @@ export function useCheckout({
 
   const timeIsUp = now >= toMs(holdExpiresAt);
   return {
-    stage: paid ? 'paying' : checkoutStage({ attempt, failure, closed, timeIsUp }),
+    stage: paid ? 'paying' : checkoutStage({ attempt, failure, closed, capturing, timeIsUp }),
     failure,
     dueKRW,
     pay: () => startPayment(purpose, refId, dueKRW, { termsVersion, screen: { name, params } }),

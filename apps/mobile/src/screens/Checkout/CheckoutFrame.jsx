@@ -26,6 +26,7 @@ const MIN_HEIGHT_FOR_BOTTOM_BAR = 600;
  * @param {string} [props.termsVersion] of `terms`; by default, that of reservations
  * @param {string} props.holdExpiresAt
  * @param {boolean} [props.closed] the server shows nothing left to pay, and no lapsed hold either
+ * @param {boolean} [props.capturing] the server shows an unresolved payment, perhaps another phone's
  * @param {React.ReactNode} props.summary what is being bought
  * @param {{label: string, detail?: string, amountKRW: number}[]} props.priceLines
  * @param {React.ReactNode} props.terms a few lines, shown directly above the pay button
@@ -81,7 +82,7 @@ export function CheckoutFrame({
       footer={hasBottomBar && action}
     >
       <OutcomeNotice stage={stage} failure={failure} />
-      {payable && <HoldCountdown large expiresAt={order.holdExpiresAt} />}
+      {payable && <HoldCountdown large testID="checkout-countdown" until={order.holdExpiresAt} />}
       {payable && warning && <Notice testID="checkout-warning" tone="waiting" {...warning} />}
       {summary}
       {payable && <PriceCard lines={priceLines} totalKRW={dueKRW} />}

@@ -1,5 +1,13 @@
-import { Page } from '../../components/Page';
+import { useTranslation } from 'react-i18next';
+import { WithReservation } from '../Reservations/WithReservation';
+import { ReservationCheckout } from './ReservationCheckout';
 
-export function CheckoutScreen() {
-  return <Page title="Checkout" />;
+export function CheckoutScreen({ route }) {
+  const { t } = useTranslation('checkout');
+
+  return (
+    <WithReservation reservationId={route.params.reservationId} title={t('title')}>
+      {(reservation) => <ReservationCheckout key={reservation.id} reservation={reservation} />}
+    </WithReservation>
+  );
 }

@@ -1,0 +1,61 @@
+import { hasSameTimes } from '@screen-park-golf/domain/cancellation';
+import { totalOf } from '@screen-park-golf/domain/pricing';
+
+const SLOT_FIELDS = [
+  'bayId',
+  'bayName',
+  'start',
+  'end',
+  'durationMin',
+  'players',
+  'priceKRW',
+  'blockPrices',
+];
+
+/** A reservation as a change would leave it. */
+export const withChange = (reservation, change) => ({
+  ...reservation,
+  ...Object.fromEntries(SLOT_FIELDS.map((field) => [field, change[field]])),
+});
+
+export const isSameSlot = (a, b) =>
+  hasSameTimes(a, b) && a.bayId === b.bayId && a.players === b.players;
+
+/** Whether a payment is for the booking itself, and not for a change to it. */
+export const isFirstPayment = ({ paymentId }, payment) => !paymentId || paymentId === payment.id;
+
+/**
+ * What the server made of a reservation when this payment succeeded, so that showing it needs no
+ * further request.
+ */
+export function withPayment(reservation, payment) {
+  const known = reservation.payments.find(({ id }) => id === payment.id);
+  if (known?.chargedKRW > 0) return reservation;
+
+  const { pendingChange } = reservation;
+  return {
+    ...(pendingChange ? withChange(reservation, pendingChange) : reservation),
+    status: 'confirmed',
+    cancelReason: null,
+    heldUntil: null,
+    pendingChange: null,
+    paymentId: reservation.paymentId ?? payment.id,
+    payments: [...reservation.payments.filter((other) => other !== known), payment],
+    netPaidKRW: reservation.netPaidKRW + payment.chargedKRW,
+  };
+}
+
+/** Whether the gateway has been asked for a payment's money and has not said what happened. */
+export const isBeingChecked = ({ status, captureStartedAt }) =>
+  status === 'pending' && Boolean(captureStartedAt);
+
+/** What some payments took, and how much of it has gone back or is on its way. */
+export function moneyTotals(payments) {
+  const refunds = payments.flatMap((payment) => payment.refunds);
+  const refundsThatAre = (status) =>
+    totalOf(refunds.filter((refund) => refund.status === status).map(({ amountKRW }) => amountKRW));
+  const chargedKRW = totalOf(payments.map((payment) => payment.chargedKRW));
+  const refundedKRW = refundsThatAre('done');
+  const refundingKRW = refundsThatAre('pending');
+  return { chargedKRW, refundedKRW, refundingKRW, netKRW: chargedKRW - refundedKRW - refundingKRW };
+}

@@ -1,0 +1,15 @@
+import { isBeingChecked, moneyTotals } from '../helpers/reservationMoney.helper';
+import { useReservation } from './useReservations';
+
+const CHECKING_POLL_MS = 3000;
+const REFUNDING_POLL_MS = 15_000;
+
+function refetchInterval({ state }) {
+  const payments = state.data?.payments ?? [];
+  if (payments.some(isBeingChecked)) return CHECKING_POLL_MS;
+  return moneyTotals(payments).refundingKRW > 0 && REFUNDING_POLL_MS;
+}
+
+/** `useReservation` that keeps asking while any of its money is on the way, in either direction. */
+export const useWatchedReservation = (reservationId) =>
+  useReservation(reservationId, { refetchInterval });

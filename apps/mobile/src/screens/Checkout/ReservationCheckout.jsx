@@ -1,0 +1,85 @@
+import { cancellationRefund } from '@screen-park-golf/domain/cancellation';
+import { priceLines } from '@screen-park-golf/domain/pricing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReservationRecap } from '../../components/ReservationRecap';
+import { ROUTES } from '../../constants/routes.constants';
+import { standingOf } from '../../helpers/reservation.helper';
+import {
+  isBeingChecked,
+  isFirstPayment,
+  isSameSlot,
+  withChange,
+  withPayment,
+} from '../../helpers/reservationMoney.helper';
+import { useEndFlow } from '../../hooks/useEndFlow';
+import { useFormat } from '../../hooks/useFormat';
+import { useStoreReservation } from '../../hooks/useReservations';
+import { useServerNow } from '../../hooks/useServerNow';
+import { CheckoutFrame } from './CheckoutFrame';
+import { RefundTerms } from './RefundTerms';
+import { useRenewal } from './useRenewal';
+
+const WARNINGS = { 50: 'half', 0: 'none' };
+
+/** The change to pay for. The server forgets a lapsed one, but the player may want it again. */
+function useUnpaidChange(reservation) {
+  const { pendingChange, status } = reservation;
+  const [change, setChange] = useState(pendingChange);
+  if (pendingChange && pendingChange !== change) setChange(pendingChange);
+  return change && status === 'confirmed' && !isSameSlot(reservation, change) ? change : null;
+}
+
+/** Pays for a reservation's hold, or for the difference of its pending change. */
+export function ReservationCheckout({ reservation }) {
+  const { t } = useTranslation('checkout');
+  const format = useFormat();
+  const now = useServerNow(1000);
+  const endFlow = useEndFlow();
+  const storeReservation = useStoreReservation();
+  const change = useUnpaidChange(reservation);
+  const renewal = useRenewal(reservation, change);
+
+  const reservationId = reservation.id;
+  const booking = change ? withChange(reservation, change) : reservation;
+  const oncePaid = { start: booking.start, netPaidKRW: booking.priceKRW };
+  const { percent, refundKRW } = cancellationRefund(oncePaid, now);
+  const warning = WARNINGS[percent] && {
+    title: t(`warning.${WARNINGS[percent]}Title`),
+    message: t(`warning.${WARNINGS[percent]}Message`, { amount: format.won(refundKRW) }),
+  };
+
+  const lines = priceLines(booking).map(({ start, durationMin, pricePer30Min, amountKRW }) => ({
+    label: format.timeRange(start, durationMin),
+    detail: t('rate', { rate: format.won(pricePer30Min), duration: format.duration(durationMin) }),
+    amountKRW,
+  }));
+  if (change) {
+    lines.push({ label: t('alreadyPaid'), amountKRW: change.differenceKRW - change.priceKRW });
+  }
+
+  function showPaid(payment) {
+    storeReservation(withPayment(reservation, payment));
+    if (isFirstPayment(reservation, payment)) endFlow(ROUTES.BookingConfirmed, { reservationId });
+    else endFlow(ROUTES.ReservationDetail, { reservationId, changedKRW: payment.chargedKRW });
+  }
+
+  return (
+    <CheckoutFrame
+      title={t(change ? 'changeTitle' : 'title')}
+      purpose="reservation"
+      refId={reservationId}
+      amountKRW={change?.differenceKRW ?? reservation.priceKRW}
+      holdExpiresAt={(change ?? reservation).holdExpiresAt}
+      closed={!change && !['pending_payment', 'expired'].includes(standingOf(reservation, now))}
+      capturing={reservation.payments.some(isBeingChecked)}
+      summary={<ReservationRecap reservation={booking} />}
+      priceLines={lines}
+      terms={<RefundTerms {...oncePaid} now={now} />}
+      warning={warning}
+      renewal={renewal}
+      onPaid={showPaid}
+      onClosed={() => endFlow(ROUTES.ReservationDetail, { reservationId })}
+    />
+  );
+}
