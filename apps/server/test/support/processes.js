@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { clientOver } from './server.js';
+import { addDays, koreanDate } from '@screen-park-golf/domain/time';
+import { clientOver, kst } from './server.js';
 
 const COMMAND = fileURLToPath(new URL('../../bin/screen-park-golf.js', import.meta.url));
 const READY_LINE = /^Screen Park Golf.*: (http:\S+)\/app\/$/m;
@@ -85,6 +86,9 @@ export const startServe = (databaseUrl, env) =>
  */
 export const startDemo = ({ data = ':memory:', command } = {}) =>
   start(['demo', '--port', '0', '--data', data], { command });
+
+/** Fields for `slotAt` that suit a process on the real clock: 14:00, three days from now. */
+export const comingSlot = () => ({ start: kst(`${addDays(koreanDate(Date.now()), 3)} 14:00`) });
 
 /** Signs in to a demo by e-mail, and returns the user with a token and a client. */
 export async function signInToDemo(demo, email) {

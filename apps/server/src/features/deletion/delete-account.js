@@ -5,6 +5,7 @@ import { orderUnlink } from '../accounts/unlinks.js';
 import { kakaoIdIn } from '../accounts/users.js';
 import { releaseHold } from '../reservations/cancel.js';
 import { isUpcomingAt, lockReservation } from '../reservations/queries.js';
+import { anonymiseRounds } from '../rounds/store.js';
 
 /** A capture still under way finds its hold gone, and is refunded in full. */
 async function releaseHolds(ctx, trx, userId) {
@@ -70,6 +71,7 @@ export const deleteAccount = (ctx, userId) =>
       .executeTakeFirstOrThrow();
     const kakaoId = kakaoIdIn(authId);
     if (kakaoId) await orderUnlink(trx, kakaoId, now);
+    await anonymiseRounds(trx, userId);
     await eraseUser(trx, userId, now);
     return entryIds;
   });
