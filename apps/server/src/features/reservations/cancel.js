@@ -28,7 +28,7 @@ export function quoteCancellation(reservation, now) {
 export async function cancelForPlayer(trx, locked, expectedRefundKRW) {
   const { reservation, now } = locked;
   if (reservation.status === 'cancelled') return;
-  if (reservation.status !== 'pending_payment' && now > reservation.start) {
+  if (reservation.status !== 'pending_payment' && now >= reservation.start) {
     throw conflict('too_late', 'The reservation has started.');
   }
   const { refundKRW } = quoteCancellation(reservation, now);
