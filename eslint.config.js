@@ -36,7 +36,7 @@ const importZones = [
     'reservations',
     'payments',
   ]),
-  { target: `${SERVER}/gateways`, from: `${SERVER}/features` },
+  { target: [`${SERVER}/gateways`, `${SERVER}/clients`], from: `${SERVER}/features` },
   { target: [`${SERVER}/app.js`, `${SERVER}/commands/serve.js`], from: `${SERVER}/demo` },
 ];
 
