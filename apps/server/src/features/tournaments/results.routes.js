@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { id, text } from '@screen-park-golf/domain/schemas/fields';
+import { resultInput, reviewInput } from '@screen-park-golf/domain/schemas/tournaments';
+import { notFound } from '../../http/errors.js';
+import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
+import { listOf, pageQuery } from '../../http/paging.js';
+import { idParams, optionalBody } from '../../http/schemas.js';
+import { readRound } from '../rounds/queries.js';
+import { roundSchema } from '../rounds/schemas.js';
+import { assertManages, assertNotFinished } from './manage.js';
+import { findTournament, lockTournament } from './queries.js';
+import { decideOnRound, listEntrants, listSubmittedRounds, uploadResult } from './results.js';
+import { entrantSchema, submittedRoundSchema, viewQuery } from './schemas.js';
+
+const REVIEWS = { confirm: 'confirmed', reject: 'rejected' };
+
+/** A national tournament is played at every venue, so any venue's staff record its results. */
+function assertRecords(user, tournament) {
+  if (tournament.scope === 'venue') assertManages(user, tournament);
+}
+
+export function resultRoutes(app, ctx) {
+  const { db, clock } = ctx;
+
+  const listing = (list) => async (request) => {
+    const tournament = await findTournament(db, request.params.id, clock.now());
+    assertRecords(request.user, tournament);
+    return list(tournament, request);
+  };
+
+  async function lockForResults(trx, { user, params }) {
+    const locked = await lockTournament(ctx, trx, params.id);
+    assertRecords(user, locked.tournament);
+    assertNotFinished(locked.tournament);
+    return locked;
+  }
+
+  app.get(
+    '/staff/tournaments/:id/entrants',
+    {
+      schema: {
+        params: idParams,
+        querystring: pageQuery(z.int()).extend({
+          search: text(50, 0).optional().describe('Part of a nickname.'),
+        }),
+        response: { 200: listOf(entrantSchema) },
+      },
+    },
+    listing((tournament, { query }) => listEntrants(db, tournament, query)),
+  );
+
+  app.get(
+    '/staff/tournaments/:id/rounds',
+    {
+      schema: {
+        params: idParams,
+        querystring: viewQuery(['all', 'waiting']),
+        response: { 200: listOf(submittedRoundSchema) },
+      },
+    },
+    listing((tournament, { user, query }) => listSubmittedRounds(db, tournament, user, query)),
+  );
+
+  app.post(
+    '/staff/tournaments/:id/results',
+    {
+      schema: {
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: resultInput,
+        response: { 201: roundSchema },
+      },
+    },
+    async (request, reply) => {
+      // Only the id is kept with the request key: a round carries nicknames.
+      const { roundId } = await writeOnce(ctx, request, async (trx) => {
+        const locked = await lockForResults(trx, request);
+        return { roundId: (await uploadResult(trx, locked, request.user, request.body)).id };
+      });
+      const round = await readRound(db, roundId);
+      if (!round) throw notFound('round');
+      return reply.code(201).send(round);
+    },
+  );
+
+  for (const [action, review] of Object.entries(REVIEWS)) {
+    app.post(
+      `/staff/tournaments/:id/rounds/:roundId/${action}`,
+      {
+        schema: {
+          params: idParams.extend({ roundId: id }),
+          body: optionalBody(reviewInput),
+          response: { 200: submittedRoundSchema },
+        },
+      },
+      (request) =>
+        db.transaction().execute(async (trx) => {
+          const decision = { ...request.body, roundId: request.params.roundId, review };
+          return decideOnRound(trx, await lockForResults(trx, request), request.user, decision);
+        }),
+    );
+  }
+}

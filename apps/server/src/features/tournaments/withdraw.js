@@ -1,0 +1,41 @@
+import { withdrawalRefund } from '@screen-park-golf/domain/tournaments';
+import { assertAmountShown, notFound } from '../../http/errors.js';
+import { refundNewestFirst } from '../payments/refunds.js';
+import { findEntry, withdrawEntries } from './entries.js';
+import { assertNotFinished } from './manage.js';
+import { lockTournament } from './queries.js';
+
+/**
+ * Withdraws a player, with the refund that the time earns. A repeat changes nothing.
+ * @param {{tournament: object, now: Date}} locked from `lockTournament`
+ */
+export async function withdraw(trx, { tournament, now }, userId, expectedRefundKRW) {
+  const entry = await findEntry(trx, tournament, userId, now);
+  if (!entry) throw notFound('entry');
+  if (entry.status === 'withdrawn') return;
+  assertNotFinished(tournament);
+
+  const refundKRW = withdrawalRefund(tournament, entry.netPaidKRW, now);
+  assertAmountShown(expectedRefundKRW, refundKRW, 'refundKRW');
+  await withdrawEntries(trx, tournament.id, 'player').where('id', '=', entry.id).execute();
+  await refundNewestFirst(trx, entry.payments, refundKRW, { reason: 'withdrawn', now });
+}
+
+/**
+ * Withdraws a user, whose row the caller has locked, from every tournament that is not finished.
+ * @returns {Promise<string[]>} the entries' ids, for `sendDueRefunds` after the commit
+ */
+export async function withdrawAllEntries(ctx, trx, userId) {
+  const live = await trx
+    .selectFrom('entries')
+    .select(['id', 'tournamentId'])
+    .where('userId', '=', userId)
+    .where('status', '<>', 'withdrawn')
+    .orderBy('tournamentId')
+    .execute();
+  for (const { tournamentId } of live) {
+    const locked = await lockTournament(ctx, trx, tournamentId);
+    if (locked.tournament.status !== 'finished') await withdraw(trx, locked, userId);
+  }
+  return live.map(({ id }) => id);
+}
