@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { addMinutes, toIso } from '@screen-park-golf/domain/time';
+import { openPostgres } from '../../src/db/postgres.js';
+import { createPostgresDatabase, needsPostgres } from '../support/database.js';
+import { comingSlot, startServe } from '../support/processes.js';
+import { addUser, bodyOf } from '../support/server.js';
+import { addVenue, attempt, book, confirm, hold, rate, reread, slotAt } from '../support/steps.js';
+
+const FLAT_RATES = ['weekday', 'weekend'].map((dayType) => rate(dayType, '10:00', '22:00', 6000));
+
+function tally(responses) {
+  const counts = {};
+  for (const { status, body } of responses) {
+    const outcome = status < 300 ? status : `${status} ${body.code}`;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+describe('races through two server processes', needsPostgres, () => {
+  const start = comingSlot().start;
+  let database, db, servers;
+
+  before(async () => {
+    database = await createPostgresDatabase();
+    servers = await Promise.all([startServe(database.url), startServe(database.url)]);
+    db = openPostgres(database.url);
+  });
+
+  after(async () => {
+    await Promise.all(servers.map((server) => server.stop()));
+    await db.destroy();
+    await database.drop();
+  });
+
+  /** One user's clients, `count` of them, alternating between the processes. */
+  async function clientsOfOneUser(count, fields) {
+    const { token } = await addUser(db, new Date(), fields);
+    return Array.from({ length: count }, (_, index) => servers[index % 2].withToken(token));
+  }
+
+  const newPlayers = (count) =>
+    Promise.all(
+      Array.from({ length: count }, async (_, index) => (await clientsOfOneUser(2))[index % 2]),
+    );
+
+  async function newVenue(bayCount) {
+    const [admin] = await clientsOfOneUser(1, { role: 'admin' });
+    const bays = Array.from({ length: bayCount }, (_, index) => ({ name: `${index + 1}번` }));
+    return addVenue(admin, { bays, rates: FLAT_RATES });
+  }
+
+  test('200 overlapping requests give one hold and 199 refusals', async () => {
+    const venue = await newVenue(1);
+    const responses = await Promise.all(
+      (await newPlayers(200)).map((player, index) => {
+        const shifted = toIso(addMinutes(start, (index % 3) * 30));
+        return player.post('/reservations', slotAt(venue, { start: shifted }));
+      }),
+    );
+    assert.deepEqual(tally(responses), { 201: 1, '409 slot_taken': 199 });
+  });
+
+  test('of many bookings changed into one slot at once, one moves', async () => {
+    const venue = await newVenue(21);
+    const players = await newPlayers(20);
+    const bookings = await Promise.all(
+      players.map((player, index) =>
+        book(player, venue, { start, bayId: venue.bays[index + 1].id }),
+      ),
+    );
+    const responses = await Promise.all(
+      players.map((player, index) =>
+        player.patch(`/reservations/${bookings[index].id}`, { bayId: venue.bays[0].id }),
+      ),
+    );
+    assert.deepEqual(tally(responses), { 200: 1, '409 slot_taken': 19 });
+  });
+
+  test('one player holding at many venues at once gets four holds', async () => {
+    const venues = await Promise.all(Array.from({ length: 10 }, () => newVenue(1)));
+    const responses = await Promise.all(
+      (await clientsOfOneUser(10)).map((client, index) =>
+        client.post('/reservations', slotAt(venues[index], { start })),
+      ),
+    );
+    assert.deepEqual(tally(responses), { 201: 4, '409 too_many_holds': 6 });
+  });
+
+  test('one request key sent ten times at once makes one hold', async () => {
+    const slot = slotAt(await newVenue(1), { start });
+    const responses = await Promise.all(
+      (await clientsOfOneUser(10)).map((client) =>
+        client.post('/reservations', slot, { 'idempotency-key': 'once' }),
+      ),
+    );
+    assert.equal(new Set(responses.map((response) => bodyOf(response, 201).id)).size, 1);
+  });
+
+  test('attempts confirmed together charge once, and cancels together refund once', async () => {
+    const clients = await clientsOfOneUser(6);
+    const held = await hold(clients[0], await newVenue(1), { start });
+    const attempts = await Promise.all(clients.map((client) => attempt(client, held.id, 18_000)));
+    await Promise.all(clients.map((client, index) => confirm(client, attempts[index])));
+    // One that met a rival in capture was left pending, and the app would ask again.
+    for (const payment of attempts) await confirm(clients[0], payment);
+    assert.equal((await reread(clients[0], held)).status, 'confirmed');
+
+    await Promise.all(clients.map((client) => client.post(`/reservations/${held.id}/cancel`)));
+    const orderIds = attempts.map(({ id }) => id.replaceAll('-', ''));
+    const charges = await db
+      .selectFrom('localGateway.orders')
+      .select(['chargedKRW', 'refundedKRW'])
+      .where('orderId', 'in', orderIds)
+      .where('state', '=', 'charged')
+      .execute();
+    assert.deepEqual(charges, [{ chargedKRW: 18_000, refundedKRW: 18_000 }]);
+  });
+});
