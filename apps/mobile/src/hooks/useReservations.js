@@ -1,4 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { toMs } from '@screen-park-golf/domain/time';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { pagedItems } from '../helpers/paging.helper';
@@ -30,6 +31,14 @@ export function useReservationList(view) {
   }
 
   return usePagedQuery({ queryKey: cacheKeys.reservationList(view), fetchPage });
+}
+
+/** The reservation that the player made most recently, on any phone, or undefined. */
+export function useLastReservation() {
+  const lists = [useReservationList('upcoming'), useReservationList('past')];
+  return lists
+    .flatMap(({ data }) => pagedItems(data))
+    .sort((a, b) => toMs(b.createdAt) - toMs(a.createdAt))[0];
 }
 
 function findListed(queryClient, reservationId) {
@@ -86,3 +95,7 @@ export function useStoreReservation() {
     [queryClient, refreshBookings],
   );
 }
+
+/** A mutation whose call answers with a reservation. A failure may mean that the lists are old. */
+export const useReservationWrite = (mutationFn) =>
+  useMutation({ mutationFn, onSuccess: useStoreReservation(), onError: useRefreshBookings() });

@@ -1,7 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../constants/routes.constants';
+import { useAccount } from './useAccount';
 import { useOpenTab } from './useOpenTab';
+import { useLastReservation } from './useReservations';
+import { useVenueList } from './useVenues';
 
+/** Gives a function that opens Booking at the home venue, else the last one used, else the Map. */
 export function useStartBooking() {
+  const navigation = useNavigation();
   const openTab = useOpenTab();
-  return () => openTab(ROUTES.Map);
+  const { data: venues } = useVenueList();
+  const candidates = [useAccount().homeVenueId, useLastReservation()?.venueId];
+
+  const stillListed = (venueId) => !venues || venues.some(({ id }) => id === venueId);
+  const venueId = candidates.filter(Boolean).find(stillListed);
+  return () => (venueId ? navigation.navigate(ROUTES.Booking, { venueId }) : openTab(ROUTES.Map));
 }

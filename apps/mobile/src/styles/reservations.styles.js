@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../theme/tokens';
+import { palette, radius, space } from '../theme/tokens';
 
 export const reservationStyles = StyleSheet.create({
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
@@ -11,4 +11,26 @@ export const reservationStyles = StyleSheet.create({
   },
   countdownLabel: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.xs },
   digits: { fontVariant: ['tabular-nums'] },
+
+  unpaidCard: { borderColor: palette.waiting, backgroundColor: palette.waitingTint },
+  sharedRowButton: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.md },
+
+  listCard: { gap: 0, padding: 0, overflow: 'hidden' },
+  listCardBody: { gap: space.md, padding: space.lg, paddingRight: space.sm },
+  listCardActions: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  dayColumn: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'stretch',
+    minWidth: 88,
+    padding: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.fill,
+  },
+  upcomingDayColumn: { backgroundColor: palette.accentTint },
+
+  codeBox: { padding: space.md, borderRadius: radius.card, backgroundColor: palette.accentTint },
+  code: { letterSpacing: 2 },
+  success: { alignItems: 'center', gap: space.sm },
+  successMark: { padding: space.md, borderRadius: radius.full, backgroundColor: palette.good },
 });

@@ -1,5 +1,84 @@
+import { mdiCalendarBlankOutline, mdiHistory, mdiPlus } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { TabStrip } from '../../components/TabStrip';
+import { useReservationList } from '../../hooks/useReservations';
+import { useStartBooking } from '../../hooks/useStartBooking';
+import { useUpcoming } from '../../hooks/useUpcoming';
+import { layoutStyles } from '../../styles/layout.styles';
+import { UnpaidHoldCard } from '../Booking/UnpaidHoldCard';
+import { ReservationCard } from './ReservationCard';
 
-export function ReservationsScreen() {
-  return <Page tab title="Reservations" />;
+const EMPTY_ICONS = { upcoming: mdiCalendarBlankOutline, past: mdiHistory };
+
+export function ReservationsScreen({ navigation, route }) {
+  const { t } = useTranslation('reservations');
+  const startBooking = useStartBooking();
+  const { query: upcoming, now, reservations, unpaid } = useUpcoming();
+  const past = useReservationList('past');
+  const view = route.params?.view === 'past' ? 'past' : 'upcoming';
+
+  // What has to be paid for within minutes comes first, wherever its date would put it.
+  const upcomingRows = [
+    ...unpaid.map((reservation) => ({ key: `unpaid-${reservation.id}`, unpaid: reservation })),
+    ...reservations.filter(({ status }) => status === 'confirmed'),
+  ];
+
+  return (
+    <Page
+      tab
+      scroll={false}
+      testID="reservations"
+      title={t('title')}
+      action={
+        <Button
+          compact
+          testID="reservations-book"
+          variant="secondary"
+          icon={mdiPlus}
+          label={t('new')}
+          onPress={startBooking}
+        />
+      }
+    >
+      <View style={layoutStyles.gutter}>
+        <TabStrip
+          value={view}
+          onChange={(picked) => navigation.setParams({ view: picked })}
+          options={Object.keys(EMPTY_ICONS).map((value) => ({
+            value,
+            label: t(`${value}.tab`),
+            testID: `reservations-${value}`,
+          }))}
+        />
+      </View>
+      <PagedList
+        key={view}
+        testID="reservation-list"
+        query={view === 'past' ? past : upcoming}
+        items={view === 'past' ? undefined : upcomingRows}
+        extraData={now}
+        renderItem={({ item }) =>
+          item.unpaid ? (
+            <UnpaidHoldCard reservation={item.unpaid} now={now} />
+          ) : (
+            <ReservationCard reservation={item} now={now} />
+          )
+        }
+        empty={
+          <EmptyView
+            icon={EMPTY_ICONS[view]}
+            title={t(`${view}.empty`)}
+            message={t(`${view}.emptyHint`)}
+            actionLabel={t('book')}
+            onAction={startBooking}
+          />
+        }
+      />
+    </Page>
+  );
 }

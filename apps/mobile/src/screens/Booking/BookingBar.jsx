@@ -1,0 +1,126 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ChoiceChip } from '../../components/ChoiceChip';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useOnline } from '../../hooks/useOnline';
+import { useSlotText } from '../../hooks/useSlotText';
+import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
+import { layoutStyles } from '../../styles/layout.styles';
+import { usePriceText } from './usePriceText';
+
+const KINDS_THAT_CONTINUE = ['hold', 'resume', 'change'];
+
+const nameOf = (bays, bayId) => bays.find(({ id }) => id === bayId)?.name;
+
+/** A line of the bar. Large text starts from the smaller size, to leave room for the times. */
+function BarText({ strong, ...props }) {
+  const sizes = useLargeText() ? ['caption', 'label'] : ['body', 'strong'];
+  return <AppText variant={sizes[strong ? 1 : 0]} {...props} />;
+}
+
+function Unavailable({ choice, offer, bays, onChoose }) {
+  const { t } = useTranslation('booking');
+  const format = useFormat();
+  const { reason, suggestions } = offer;
+  const values = { time: format.time(choice.start), duration: format.duration(choice.durationMin) };
+
+  return (
+    <>
+      <BarText strong role="alert" tone="bad">
+        {t(`unavailable.${reason}`, values)}
+      </BarText>
+      {!useLargeText() && (
+        <AppText tone="secondary">
+          {t(suggestions.length > 0 ? 'unavailable.nearest' : 'unavailable.otherDay')}
+        </AppText>
+      )}
+      <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.chipRow}>
+        {suggestions.map(({ start, bayId, priceKRW }) => (
+          <ChoiceChip
+            key={start}
+            testID="suggestion"
+            role="button"
+            aria-checked={undefined}
+            label={format.time(start)}
+            detail={bayId ? nameOf(bays, bayId) : format.won(priceKRW)}
+            style={styles.suggestion}
+            onPress={() => onChoose({ start, bayId })}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+function Summary({ choice, offer, bays, lowestPrice }) {
+  const { t } = useTranslation('booking');
+  const format = useFormat();
+  const slotText = useSlotText();
+  const priceText = usePriceText();
+
+  if (offer.kind === 'unchanged') return <BarText strong>{t('change.pickSomething')}</BarText>;
+  if (offer.kind === 'incomplete') {
+    return (
+      <View style={layoutStyles.rowBetween}>
+        <BarText strong>{t('pickTime')}</BarText>
+        {lowestPrice && <BarText tone="secondary">{priceText(lowestPrice)}</BarText>}
+      </View>
+    );
+  }
+
+  const { differenceKRW } = offer;
+  const direction = differenceKRW > 0 ? 'toPay' : 'toRefund';
+  return (
+    <View aria-live="polite">
+      <BarText strong>{slotText(choice)}</BarText>
+      {offer.kind === 'change' && (
+        <View style={layoutStyles.rowBetween}>
+          <BarText tone="secondary">{nameOf(bays, offer.bayId)}</BarText>
+          <BarText strong tone="accent">
+            {t(differenceKRW === 0 ? 'change.noDifference' : `change.${direction}`, {
+              amount: format.won(Math.abs(differenceKRW)),
+            })}
+          </BarText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The bottom bar: what is chosen and its price, or why it cannot be booked and what can. */
+export function BookingBar({ next, ...props }) {
+  const { t } = useTranslation('booking');
+  const errorText = useErrorText('booking');
+  const online = useOnline();
+  const { kind, priceKRW } = props.offer;
+  const canContinue = KINDS_THAT_CONTINUE.includes(kind);
+
+  return (
+    <>
+      {kind === 'unavailable' ? <Unavailable {...props} /> : <Summary {...props} />}
+      {next.error && kind === 'hold' && online && (
+        <AppText role="alert" variant="label" tone="bad">
+          {errorText(next.error)}
+        </AppText>
+      )}
+      {canContinue && !online && (
+        <AppText variant="caption" tone="secondary">
+          {t('common:needsConnection')}
+        </AppText>
+      )}
+      <Button
+        testID="booking-continue"
+        label={t(kind === 'resume' ? 'resume' : 'continue')}
+        amount={priceKRW}
+        busy={next.busy}
+        busyLabel={t('holding')}
+        disabled={!canContinue || !online}
+        onPress={next.proceed}
+      />
+    </>
+  );
+}

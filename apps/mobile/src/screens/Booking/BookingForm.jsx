@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Page } from '../../components/Page';
+import { QueryView } from '../../components/QueryView';
+import { offerFor, ownTimeOf } from '../../helpers/bookingOffer.helper';
+import { priceOfDuration } from '../../helpers/bookingTimes.helper';
+import { useUnansweredHold } from '../../hooks/useHoldSlot';
+import { useUpcoming } from '../../hooks/useUpcoming';
+import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
+import { BayAndPlayers } from './BayAndPlayers';
+import { BookingBar } from './BookingBar';
+import { DateJump } from './DateJump';
+import { DateStrip } from './DateStrip';
+import { DayTimes } from './DayTimes';
+import { DurationChoices } from './DurationChoices';
+import { OriginalNotice } from './OriginalNotice';
+import { ReplaceHoldSheet } from './ReplaceHoldSheet';
+import { TimesSkeleton } from './TimesSkeleton';
+import { UnpaidHoldCard } from './UnpaidHoldCard';
+import { useBookingChoice } from './useBookingChoice';
+import { useContinue } from './useContinue';
+
+export function BookingForm({ venue, original, preset }) {
+  const { t } = useTranslation('booking');
+  const { now, reservations, unpaid } = useUpcoming();
+  const own = ownTimeOf({
+    reservations: reservations.filter(({ venueId }) => venueId === venue.id),
+    unanswered: useUnansweredHold(reservations),
+    original,
+  });
+
+  const { choice, calendar, availability, ...form } = useBookingChoice(venue, preset, now);
+  const day = choice.date && availability.data;
+  const offer = offerFor(day, choice, own, now);
+  const next = useContinue({ venue, choice, own, offer });
+
+  function choose(changes) {
+    if (next.busy) return;
+    next.clearError();
+    form.choose(changes);
+  }
+  const chooseDate = (date) => date !== choice.date && choose({ date, start: null });
+  const priceOf = (durationMin) =>
+    day && priceOfDuration(day, { ...choice, durationMin, now, movable: own.movable });
+  // The day's bays are the freshest, and the venue list's copy of a venue has none.
+  const bays = day?.bays ?? venue.bays ?? [];
+
+  return (
+    <Page
+      testID="booking"
+      title={original ? t('changeTitle') : t('titleAt', { venue: venue.name })}
+      steps={{ current: 1, total: 3 }}
+      action={
+        calendar.data && (
+          <DateJump days={calendar.data.days} date={choice.date} onPick={chooseDate} />
+        )
+      }
+      footer={
+        <BookingBar
+          choice={choice}
+          offer={offer}
+          bays={bays}
+          lowestPrice={priceOf(choice.durationMin)}
+          next={next}
+          onChoose={choose}
+        />
+      }
+    >
+      {original ? (
+        <OriginalNotice reservation={original} />
+      ) : (
+        unpaid.map((held) => <UnpaidHoldCard key={held.id} reservation={held} now={now} />)
+      )}
+      <QueryView query={calendar} skeleton={<TimesSkeleton />}>
+        {({ days, today }) => (
+          <View style={styles.form}>
+            <DateStrip
+              venue={venue}
+              days={days}
+              today={today}
+              choice={choice}
+              onPick={chooseDate}
+            />
+            <DurationChoices chosen={choice.durationMin} priceOf={priceOf} onChoose={choose} />
+            <BayAndPlayers bays={bays} choice={choice} onChoose={choose} />
+            <DayTimes
+              venue={venue}
+              days={days}
+              availability={availability}
+              choice={choice}
+              own={own}
+              now={now}
+              onChoose={choose}
+            />
+          </View>
+        )}
+      </QueryView>
+      {next.question && <ReplaceHoldSheet choice={choice} {...next.question} />}
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { HoldCountdown } from '../../components/HoldCountdown';
+import { Notice } from '../../components/Notice';
+import { ROUTES } from '../../constants/routes.constants';
+import { unpaidHoldOf } from '../../helpers/reservation.helper';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useReleaseHold } from '../../hooks/useHoldSlot';
+import { useOnline } from '../../hooks/useOnline';
+import { useSlotText } from '../../hooks/useSlotText';
+import { useToast } from '../../hooks/useToast';
+import { layoutStyles } from '../../styles/layout.styles';
+import { reservationStyles as styles } from '../../styles/reservations.styles';
+
+/** A reservation's unpaid hold or unpaid change, with its countdown, to pay for or let go. */
+export function UnpaidHoldCard({ reservation, now }) {
+  const { t } = useTranslation('reservations');
+  const navigation = useNavigation();
+  const slotText = useSlotText();
+  const errorText = useErrorText('reservations');
+  const toast = useToast();
+  const online = useOnline();
+  const release = useReleaseHold();
+
+  const hold = unpaidHoldOf(reservation, now);
+  const kind = hold === reservation ? 'hold' : 'change';
+  // The card is gone before `mutate` would call back. A failure shows through `release.error`.
+  const letGo = () =>
+    release.mutateAsync(reservation.id).then(
+      () => toast(t(`${kind}.released`)),
+      () => {},
+    );
+
+  return (
+    <Card testID={`unpaid-${reservation.id}`} style={styles.unpaidCard}>
+      <View style={layoutStyles.tightStack}>
+        <AppText variant="subheading">{t(`${kind}.title`)}</AppText>
+        <AppText>{slotText(hold)}</AppText>
+        <AppText tone="secondary">{`${reservation.venueName} · ${hold.bayName}`}</AppText>
+        <HoldCountdown until={hold.holdExpiresAt} />
+      </View>
+      {release.error && <Notice tone="bad" message={errorText(release.error)} />}
+      <View style={layoutStyles.wrap}>
+        <Button
+          variant="secondary"
+          label={t(`${kind}.release`)}
+          busy={release.isPending}
+          disabled={!online}
+          style={styles.sharedRowButton}
+          onPress={letGo}
+        />
+        <Button
+          label={t('hold.pay')}
+          amount={hold.differenceKRW ?? hold.priceKRW}
+          disabled={!online || release.isPending}
+          style={styles.sharedRowButton}
+          onPress={() => navigation.navigate(ROUTES.Checkout, { reservationId: reservation.id })}
+        />
+      </View>
+    </Card>
+  );
+}

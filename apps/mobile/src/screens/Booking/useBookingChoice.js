@@ -1,0 +1,51 @@
+import { DURATIONS_MIN, MAX_PLAYERS } from '@screen-park-golf/domain/booking';
+import { koreanDate, toMs } from '@screen-park-golf/domain/time';
+import { useState } from 'react';
+import { firstFreeDate, listedDateOf } from '../../helpers/bookingTimes.helper';
+import { useBookingCalendar, useDayAvailability } from '../../hooks/useAvailability';
+import { useLastReservation } from '../../hooks/useReservations';
+
+export const PLAYER_COUNTS = Array.from({ length: MAX_PLAYERS }, (_, index) => index + 1);
+
+const FIRST_BOOKING = { durationMin: DURATIONS_MIN[0], players: 2 };
+
+/** What is usable of the values that the screen was opened with, which a link may have mangled. */
+function usableChoice(venue, { date, start, durationMin, players, bayId }) {
+  const startMs = toMs(start) || null;
+  return {
+    date: startMs ? listedDateOf(venue, startMs) : date,
+    start: startMs,
+    durationMin: DURATIONS_MIN.find((offered) => offered === durationMin),
+    players: PLAYER_COUNTS.find((offered) => offered === players),
+    bayId,
+  };
+}
+
+/**
+ * The five things that a player chooses. What they have not touched follows their last booking
+ * and the first day with room. A null `bayId` is any bay; `date` is unset until the calendar loads.
+ * @returns {{choice: {date, start, durationMin, players, bayId}, choose: Function,
+ *   calendar: object, availability: object}} the last two are queries
+ */
+export function useBookingChoice(venue, preset, now) {
+  const [picked, setPicked] = useState(() => usableChoice(venue, preset));
+  const usual = useLastReservation() ?? FIRST_BOOKING;
+  const calendar = useBookingCalendar(venue.id);
+
+  const days = calendar.data?.days ?? [];
+  const durationMin = picked.durationMin ?? usual.durationMin;
+  const onSale = days.some((day) => day.date === picked.date);
+  const date = onSale ? picked.date : (firstFreeDate(days, durationMin) ?? days[0]?.date);
+  const choice = {
+    date,
+    start: onSale ? picked.start : null,
+    durationMin,
+    players: picked.players ?? usual.players,
+    bayId: picked.bayId ?? null,
+  };
+
+  // Until the calendar says which day to open, the likeliest one loads beside it.
+  const availability = useDayAvailability(venue.id, date ?? picked.date ?? koreanDate(now));
+  const choose = (changes) => setPicked({ ...choice, ...changes });
+  return { choice, choose, calendar, availability };
+}
