@@ -6,6 +6,7 @@ import { kakaoIdIn } from '../accounts/users.js';
 import { releaseHold } from '../reservations/cancel.js';
 import { isUpcomingAt, lockReservation } from '../reservations/queries.js';
 import { anonymiseRounds } from '../rounds/store.js';
+import { withdrawAllEntries } from '../tournaments/withdraw.js';
 
 /** A capture still under way finds its hold gone, and is refunded in full. */
 async function releaseHolds(ctx, trx, userId) {
@@ -58,7 +59,7 @@ async function eraseUser(trx, userId, now) {
 export const deleteAccount = (ctx, userId) =>
   ctx.db.transaction().execute(async (trx) => {
     await lockUser(trx, userId);
-    const entryIds = [];
+    const entryIds = await withdrawAllEntries(ctx, trx, userId);
     await releaseHolds(ctx, trx, userId);
     // Checked once the holds are locked, so that none can turn into a booking afterwards.
     const now = ctx.clock.now();
