@@ -23,7 +23,7 @@ test('a short simulation keeps every invariant, and meets the hard cases', async
 // Each removes one guard. A simulation that stayed green would prove nothing.
 const SABOTAGE = {
   'a gateway that pays a retried refund twice': {
-    breaks: /refunded more than was ordered|refund stayed pending/,
+    breaks: /refunded more than was ordered|ledger differs/,
     sabotage({ gateway }) {
       const { refund } = gateway;
       gateway.refund = (order) => refund({ ...order, refundKey: randomUUID() });
