@@ -10,7 +10,7 @@ export const MAX_GUEST_NAME = 20;
 export const COMPARED_ROUNDS = 5;
 
 /** How long after a booking's end its scores may reach the server and still be verified by it. */
-export const UPLOAD_WINDOW_MS = 48 * HOUR_MS;
+const UPLOAD_WINDOW_MS = 48 * HOUR_MS;
 
 const NINE = 9;
 
@@ -42,12 +42,7 @@ export function stepStrokes(strokes, step, par) {
 export function scoreOf(strokes, pars) {
   const total = sumOf(strokes);
   const parsPlayed = pars.filter((_, hole) => strokes[hole] !== null);
-  return {
-    total,
-    toPar: total - sumOf(parsPlayed),
-    lastNine: sumOf(strokes.slice(-NINE)),
-    holesPlayed: parsPlayed.length,
-  };
+  return { total, toPar: total - sumOf(parsPlayed), lastNine: sumOf(strokes.slice(-NINE)) };
 }
 
 /** Strokes to par as a scorecard writes them, to one decimal at most: `+3`, `0`, `−1.5`. */

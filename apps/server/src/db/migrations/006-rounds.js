@@ -62,10 +62,7 @@ export async function up(db) {
         on update cascade on delete cascade
     );
     create index on round_players (user_id, played_at, round_id);
-    create index scores_by_time on round_players (played_at)
-      include (user_id, to_par, last_nine, holes, total, round_id) where counts;
-    create index scores_by_venue on round_players (venue_id, played_at)
-      include (user_id, to_par, last_nine, holes, total, round_id) where counts;
+    create index scores_by_time on round_players (played_at) where counts;
 
     -- A deletion is an edit: its time is kept, so that an older upload cannot undo it.
     create table deleted_rounds (
