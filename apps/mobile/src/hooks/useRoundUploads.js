@@ -1,1 +1,31 @@
-export function useRoundUploads() {}
+import { useEffect } from 'react';
+import { uploadWaitingRounds } from '../services/roundUploads';
+import { useUnsentRounds } from '../services/unsentRounds';
+import { useCourses } from './useCourses';
+import { useOnline } from './useOnline';
+
+// A run of taps goes up as one request.
+const PAUSE_MS = 800;
+const RETRY_MS = 30_000;
+
+/** Uploads the player's unsent rounds whenever there is a connection. Mounted once. */
+export function useRoundUploads() {
+  const online = useOnline();
+  const rounds = useUnsentRounds((state) => state.rounds);
+  // Asked for here so that a round can be started offline without the form ever having been open.
+  useCourses();
+
+  useEffect(() => {
+    if (!online || Object.values(rounds).every((round) => round.refusal)) return;
+    let stopped = false;
+    let timer = setTimeout(async function attempt() {
+      await uploadWaitingRounds();
+      if (!stopped) timer = setTimeout(attempt, RETRY_MS);
+    }, PAUSE_MS);
+
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+    };
+  }, [online, rounds]);
+}

@@ -1,3 +1,48 @@
+import { mdiGolf } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { CardSkeleton } from '../../components/CardSkeleton';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { ROUTES } from '../../constants/routes.constants';
+import { useComparison, useRoundList } from '../../hooks/useRounds';
+import { ChangeAgainstAverage } from './ChangeAgainstAverage';
+import { RoundCard } from './RoundCard';
+
+function LatestRound({ round }) {
+  const comparison = useComparison(round).data;
+
+  return (
+    <RoundCard testID="latest-round" round={round}>
+      <ChangeAgainstAverage change={comparison?.change} />
+    </RoundCard>
+  );
+}
+
 export function LatestRoundSection() {
-  return null;
+  const { t } = useTranslation('scorecard');
+  const navigation = useNavigation();
+  const { query, rounds } = useRoundList();
+
+  return (
+    <Section title={t('home.title')}>
+      {rounds.length > 0 ? (
+        <LatestRound round={rounds[0]} />
+      ) : (
+        <QueryView query={query} skeleton={<CardSkeleton count={1} />}>
+          {() => (
+            <RowGroup>
+              <ListRow
+                icon={mdiGolf}
+                title={t('home.empty')}
+                onPress={() => navigation.navigate(ROUTES.NewRound)}
+              />
+            </RowGroup>
+          )}
+        </QueryView>
+      )}
+    </Section>
+  );
 }

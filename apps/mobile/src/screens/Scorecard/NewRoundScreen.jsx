@@ -1,5 +1,126 @@
+import { mdiMapMarkerOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { VenuePickerSheet } from '../../components/VenuePickerSheet';
+import { ROUTES } from '../../constants/routes.constants';
+import { useFormat } from '../../hooks/useFormat';
+import { CourseChoices } from './CourseChoices';
+import { LinkChoices } from './LinkChoices';
+import { PlayerChoices } from './PlayerChoices';
+import { RoundPage } from './RoundPage';
+import { useRoundForm } from './useRoundForm';
 
-export function NewRoundScreen() {
-  return <Page title="NewRound" />;
+/** Starts a round, linked to `reservationId` if given. With a `roundId`, edits that round's details. */
+export function NewRoundScreen({ navigation, route }) {
+  const { t } = useTranslation('scorecard');
+  const { roundId, reservationId } = route.params ?? {};
+
+  if (!roundId) {
+    return (
+      <RoundForm
+        title={t('newRound')}
+        saveLabel={t('form.start')}
+        reservationId={reservationId}
+        onSaved={(id) => navigation.replace(ROUTES.HoleEntry, { roundId: id })}
+      />
+    );
+  }
+  return (
+    <RoundPage toEdit roundId={roundId} title={t('form.editTitle')}>
+      {(round) => (
+        <RoundForm
+          title={t('form.editTitle')}
+          saveLabel={t('common:save')}
+          round={round}
+          onSaved={() => navigation.popTo(ROUTES.RoundDetail, { roundId })}
+        />
+      )}
+    </RoundPage>
+  );
+}
+
+function RoundForm({ title, saveLabel, round, reservationId, onSaved }) {
+  const { t } = useTranslation('scorecard');
+  const format = useFormat();
+  const form = useRoundForm({ round, reservationId });
+  const missing =
+    (!form.venue && t('form.chooseVenue')) || (!form.course && t('form.chooseCourse'));
+
+  return (
+    <Page
+      title={title}
+      footer={
+        <Button
+          testID="round-start"
+          label={missing || saveLabel}
+          disabled={Boolean(missing)}
+          onPress={() => onSaved(form.save())}
+        />
+      }
+    >
+      <LinkChoices
+        title={t('form.booking')}
+        noneLabel={t('form.noBooking')}
+        items={form.bookings}
+        selected={form.booking}
+        describe={({ venueName, start }) => ({
+          title: venueName,
+          description: format.dateTime(start),
+        })}
+        onSelect={(booking) => form.choose({ reservationId: booking?.id ?? null })}
+      >
+        <AppText variant="caption" tone="muted">
+          {t('form.bookingHint')}
+        </AppText>
+      </LinkChoices>
+      <LinkChoices
+        title={t('form.tournament')}
+        noneLabel={t('form.noTournament')}
+        items={form.tournaments}
+        selected={form.tournament}
+        describe={({ name }) => ({ title: name })}
+        onSelect={form.chooseTournament}
+      >
+        {form.mismatch && <Notice tone="waiting" message={t(`form.mismatch.${form.mismatch}`)} />}
+      </LinkChoices>
+      {!form.booking && <VenueChoice form={form} />}
+      <CourseChoices form={form} />
+      {form.holes < round?.holes && <Notice tone="waiting" message={t('form.dropsBackNine')} />}
+      <PlayerChoices form={form} />
+    </Page>
+  );
+}
+
+function VenueChoice({ form }) {
+  const { t } = useTranslation('scorecard');
+  const [picking, setPicking] = useState(false);
+
+  return (
+    <Section title={t('form.venue')}>
+      <RowGroup>
+        <ListRow
+          testID="round-venue"
+          icon={mdiMapMarkerOutline}
+          title={form.venue?.name ?? t('form.chooseVenue')}
+          onPress={() => setPicking(true)}
+        />
+      </RowGroup>
+      <VenuePickerSheet
+        visible={picking}
+        selectedId={form.venue?.id}
+        onDismiss={() => setPicking(false)}
+        onSelect={(venue) => {
+          form.choose({ venueId: venue.id });
+          setPicking(false);
+        }}
+      />
+    </Section>
+  );
 }

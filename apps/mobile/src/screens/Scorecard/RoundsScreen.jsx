@@ -1,5 +1,50 @@
+import { mdiGolf, mdiPlus } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { ROUTES } from '../../constants/routes.constants';
+import { useRoundList } from '../../hooks/useRounds';
+import { RoundCard } from './RoundCard';
 
-export function RoundsScreen() {
-  return <Page tab title="Rounds" />;
+const renderRound = ({ item }) => <RoundCard testID="round-card" round={item} />;
+
+export function RoundsScreen({ navigation }) {
+  const { t } = useTranslation('scorecard');
+  const { query, rounds } = useRoundList();
+  const startRound = () => navigation.navigate(ROUTES.NewRound);
+
+  return (
+    <Page
+      tab
+      scroll={false}
+      title={t('title')}
+      action={
+        <Button
+          compact
+          testID="new-round"
+          icon={mdiPlus}
+          label={t('newRound')}
+          onPress={startRound}
+        />
+      }
+    >
+      <PagedList
+        testID="round-list"
+        query={query}
+        items={rounds}
+        renderItem={renderRound}
+        empty={
+          <EmptyView
+            icon={mdiGolf}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            actionLabel={t('home.empty')}
+            onAction={startRound}
+          />
+        }
+      />
+    </Page>
+  );
 }

@@ -1,0 +1,78 @@
+import { isDuringBookingDay } from '@screen-park-golf/domain/scoring';
+import { roundMismatch } from '@screen-park-golf/domain/tournaments';
+import { useState } from 'react';
+import { pagedItems } from '../../helpers/paging.helper';
+import {
+  applyChoices,
+  linkableBookings,
+  memberLine,
+  playedAtFor,
+} from '../../helpers/roundForm.helper';
+import { useAccount } from '../../hooks/useAccount';
+import { useCourses } from '../../hooks/useCourses';
+import { useReservationList } from '../../hooks/useReservations';
+import { roundEdits } from '../../hooks/useRoundEdits';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useEnteredTournaments } from '../../hooks/useTournaments';
+import { useVenueList } from '../../hooks/useVenues';
+import { newUuid } from '../../platform/uuid';
+
+const byId = (items, id) => items?.find((item) => item.id === id);
+
+/**
+ * The choices that make a round. Until the player chooses, a new one takes the booking that is
+ * under way, or else their home venue.
+ * @param {{round?: object, reservationId?: string}} start the round to edit, or a booking to link
+ */
+export function useRoundForm({ round, reservationId }) {
+  const user = useAccount();
+  const now = useServerNow();
+  const [id] = useState(() => round?.id ?? newUuid());
+  const [chosen, setChosen] = useState(round ?? { reservationId, players: [memberLine(user)] });
+  const choose = (changes) => setChosen((before) => ({ ...before, ...changes }));
+
+  const courses = useCourses();
+  const venues = useVenueList().data;
+  const lists = [useReservationList('past'), useReservationList('upcoming')];
+  const reservations = lists.flatMap(({ data }) => pagedItems(data));
+  const bookings = linkableBookings(reservations, now, round?.reservationId ?? reservationId);
+  const tournaments = useEnteredTournaments().data ?? [];
+
+  const isUntouched = chosen.reservationId === undefined && chosen.venueId === undefined;
+  const booking = isUntouched
+    ? bookings.find((candidate) => isDuringBookingDay(candidate, now))
+    : byId(bookings, chosen.reservationId);
+  const tournament = byId(tournaments, chosen.tournamentId);
+  const venueId = booking?.venueId ?? chosen.venueId ?? tournament?.venueId ?? user.homeVenueId;
+  // A venue that has closed since is no longer listed.
+  const venue =
+    byId(venues, venueId) ??
+    (round && round.venueId === venueId && { id: venueId, name: round.venueName });
+  const course = byId(courses.data, chosen.courseId);
+  const holes = chosen.holes ?? course?.holes ?? 9;
+  const playedAt = playedAtFor(booking, round?.playedAt ?? now);
+  const { players } = chosen;
+
+  return {
+    ...{ bookings, tournaments, courses, booking, tournament, venue, course, holes, players },
+    mismatch:
+      tournament && roundMismatch(tournament, { courseId: course?.id, holes, venueId, playedAt }),
+    choose,
+    chooseTournament: (next) =>
+      choose({
+        tournamentId: next?.id ?? null,
+        ...(next && { courseId: next.courseId, holes: next.holes }),
+      }),
+    /** Keeps the round on the phone and returns its id. Needs a venue and a course. */
+    save() {
+      const links = {
+        // An older link outlives its booking's place in the cached lists.
+        reservationId: booking?.id ?? (round ? chosen.reservationId : null),
+        tournamentId: chosen.tournamentId ?? null,
+      };
+      const choices = { venue, course, holes, players, playedAt, ...links };
+      roundEdits.save(applyChoices(round ?? { id, ownerId: user.id }, choices));
+      return id;
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { cacheKeys } from '../constants/cacheKeys.constants';
+import { listWithRound } from '../helpers/round.helper';
+import { queryClient } from './queryCache';
+import { deleteRound, putRound } from './rounds.api';
+import { dropUnsent, setRefusal, unsentRounds } from './unsentRounds';
+
+const PASSING_STATUSES = [401, 408, 429];
+
+/**
+ * Shows the server's version of a round on every screen at once.
+ * @param {object | null} round null when the player no longer has it
+ */
+export function showSyncedRound(id, round) {
+  const keys = [cacheKeys.round(id), cacheKeys.roundList];
+  const listWasLoading = queryClient.isFetching({ queryKey: cacheKeys.roundList }) > 0;
+  // A read that began before the write would put the old state back.
+  for (const queryKey of keys) queryClient.cancelQueries({ queryKey });
+
+  queryClient.setQueryData(cacheKeys.round(id), round);
+  // Patched, not refetched: this follows every pause in hole entry, and may have many pages.
+  queryClient.setQueryData(cacheKeys.roundList, (list) => list && listWithRound(list, id, round));
+  if (listWasLoading) queryClient.invalidateQueries({ queryKey: cacheKeys.roundList });
+  for (const queryKey of [cacheKeys.averages(), cacheKeys.allRankings, cacheKeys.tournaments]) {
+    queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+async function send(round) {
+  try {
+    return await (round.deleted ? deleteRound(round) : putRound(round));
+  } catch (error) {
+    if (error.code === 'round_deleted') return null;
+    throw error;
+  }
+}
+
+async function upload(round) {
+  // An edit made meanwhile is a new object, which stays in the queue whatever the answer.
+  const isLatestEdit = () => unsentRounds()[round.id] === round;
+  try {
+    showSyncedRound(round.id, await send(round));
+    if (isLatestEdit()) dropUnsent(round.id);
+  } catch (error) {
+    const passing = error.outcomeUnknown || PASSING_STATUSES.includes(error.status);
+    if (!passing && isLatestEdit()) setRefusal(round.id, error.code);
+  }
+}
+
+let lastPass = Promise.resolve();
+
+/** Tries each waiting round once. Passes take turns, so one round is never sent twice at once. */
+export function uploadWaitingRounds() {
+  lastPass = lastPass.then(async () => {
+    for (const id of Object.keys(unsentRounds())) {
+      // Read afresh: it may have been edited, or another player may have signed in.
+      const round = unsentRounds()[id];
+      if (round && !round.refusal) await upload(round);
+    }
+  });
+  return lastPass;
+}

@@ -1,0 +1,60 @@
+import { toIso, toMs } from '@screen-park-golf/domain/time';
+import { create } from 'zustand';
+import { createDeviceStore } from './deviceStore';
+import { serverNow } from './serverClock';
+
+// The phone may hold the only copy of these rounds: a new version needs a `migrate` beside it.
+const FORMAT_VERSION = 1;
+
+/** By id, the rounds whose latest edit the server does not have. docs/scorecard.md has the format. */
+export const useUnsentRounds = createDeviceStore('unsent-rounds', () => ({ rounds: {} }), {
+  perPlayer: true,
+});
+useUnsentRounds.persist.setOptions({ version: FORMAT_VERSION });
+
+/** Whether the last write to the phone's storage failed. The rounds are still in memory then. */
+export const useStorageFailure = create(() => false);
+
+export const unsentRounds = () => useUnsentRounds.getState().rounds;
+
+const store = (rounds) =>
+  useUnsentRounds.setState({ rounds }).then(
+    () => useStorageFailure.setState(false),
+    () => useStorageFailure.setState(true),
+  );
+
+/**
+ * Keeps a new or edited round on the phone, to be uploaded.
+ * @param {object} round with the `updatedAt` of the version that was edited, if there was one
+ * @param {{deleted?: boolean}} [options]
+ */
+export function keepRound(round, { deleted = false } = {}) {
+  // Always after the version that was edited, even if the phone's clock is behind.
+  const updatedAt = toIso(Math.max(serverNow(), toMs(round.updatedAt ?? 0) + 1));
+  const { id, ownerId, venueId, venueName, courseId, courseName, playedAt, holes, pars } = round;
+  const kept = {
+    ...{ id, ownerId, venueId, venueName, courseId, courseName, playedAt, holes, pars },
+    reservationId: round.reservationId,
+    tournamentId: round.tournamentId,
+    players: round.players.map(({ userId, nickname, guestName, strokes }) => ({
+      userId,
+      nickname,
+      guestName,
+      strokes,
+    })),
+    updatedAt,
+    syncState: 'local',
+    deleted,
+    refusal: null,
+  };
+  store({ ...unsentRounds(), [id]: kept });
+}
+
+/** @param {string | null} refusal the server's error code; null queues the round again */
+export const setRefusal = (id, refusal) =>
+  store({ ...unsentRounds(), [id]: { ...unsentRounds()[id], refusal } });
+
+export function dropUnsent(id) {
+  const { [id]: dropped, ...rest } = unsentRounds();
+  store(rest);
+}

@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ROUTES } from '../../../src/constants/routes.constants';
+import { unsentRounds } from '../../../src/services/unsentRounds';
+import { setOnline } from '../../support/device';
+import { fakeApi, noAnswer, page, refusal } from '../../support/fakeApi';
+import { aLine, aRound, PARS, serveRounds } from '../../support/fakeRounds';
+import { aReservation, aUser } from '../../support/records';
+import { currentRoute, renderApp, settle } from '../../support/renderApp';
+
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+
+const serveBookings = (...bookings) =>
+  fakeApi.on('GET /reservations', ({ query }) => page(query.view === 'past' ? bookings : []));
+
+async function openForm(params, user = aUser({ homeVenueId: 'venue-1' })) {
+  await renderApp({ route: ROUTES.NewRound, params, user });
+  await settle();
+}
+
+async function addPlayer(kind, name) {
+  if (!screen.queryByTestId('companion-name')) fireEvent.press(screen.getByTestId('add-player'));
+  fireEvent.press(await screen.findByTestId(`companion-${kind}`));
+  fireEvent.changeText(screen.getByTestId('companion-name'), name);
+  fireEvent.press(screen.getByTestId('companion-add'));
+  await settle();
+}
+
+const sheetCloses = () => waitFor(() => expect(screen.queryByTestId('companion-name')).toBeNull());
+
+async function save() {
+  fireEvent.press(screen.getByTestId('round-start'));
+  await settle();
+  return unsentRounds()[currentRoute().params.roundId];
+}
+
+beforeEach(() => {
+  serveRounds(aRound());
+  // What is saved stays on the phone, where the tests read it.
+  fakeApi.on('PUT /rounds/:id', noAnswer());
+});
+
+test('the button names what is still to choose', async () => {
+  await openForm(undefined, aUser());
+  const button = () => screen.getByTestId('round-start');
+  expect(button()).toBeDisabled();
+  expect(button()).toHaveTextContent('매장을 골라 주세요');
+  fireEvent.press(screen.getByTestId('round-venue'));
+  await pressText('시청점');
+  expect(button()).toHaveTextContent('코스를 골라 주세요');
+  await pressText('솔바람 코스');
+  await pressText('두 바퀴');
+  expect(await save()).toMatchObject({ venueId: 'venue-1', holes: 18, pars: [...PARS, ...PARS] });
+});
+
+test('takes members by nickname and guests by name, up to four players', async () => {
+  fakeApi.on('GET /players', ({ query }) =>
+    query.nickname === '버디왕' ? { id: 'user-2', nickname: '버디왕' } : refusal(404, 'not_found'),
+  );
+  await openForm();
+  await pressText('솔바람 코스');
+  await addPlayer('member', '버디');
+  expect(await screen.findByText(/그 닉네임을 쓰는 회원이 없어요/)).toBeOnTheScreen();
+  await addPlayer('member', ' 버디왕 '.normalize('NFD'));
+  await sheetCloses();
+  await addPlayer('member', '버디왕');
+  expect(await screen.findByText('이미 이 라운드에 있는 분이에요.')).toBeOnTheScreen();
+  await addPlayer('guest', '가'.repeat(21));
+  expect(screen.getByText('20자까지 적을 수 있어요.')).toBeOnTheScreen();
+  await addPlayer('guest', '김손님');
+  await sheetCloses();
+  await setOnline(false);
+  await addPlayer('guest', '이손님');
+  expect(screen.queryByTestId('add-player')).toBeNull();
+
+  const { players } = await save();
+  expect(players.map(({ userId, guestName }) => userId ?? guestName)).toEqual([
+    'user-1',
+    'user-2',
+    '김손님',
+    '이손님',
+  ]);
+});
+
+test('links the booking that is under way, and warns of more players than it has', async () => {
+  serveBookings(
+    aReservation({ id: 'cancelled', start: '2027-01-06T00:45:00.000Z', status: 'cancelled' }),
+    aReservation({ id: 'under-way', start: '2027-01-06T00:30:00.000Z', players: 1 }),
+  );
+  await openForm(undefined, aUser());
+  await pressText('솔바람 코스');
+  await addPlayer('guest', '김손님');
+  await sheetCloses();
+  expect(screen.getByText(/예약한 인원\(1명\)보다 많으면/)).toBeOnTheScreen();
+  expect(await save()).toMatchObject({ reservationId: 'under-way', venueId: 'venue-1' });
+});
+
+test("a round for an earlier day's booking is dated to that booking", async () => {
+  const start = '2026-12-01T05:00:00.000Z';
+  serveBookings(aReservation({ start, status: 'completed' }));
+  await openForm({ reservationId: 'reservation-1' });
+  await pressText('솔바람 코스');
+  expect(await save()).toMatchObject({ reservationId: 'reservation-1', playedAt: start });
+});
+
+test('an entered tournament sets the course, and says when the round no longer fits', async () => {
+  const tournament = {
+    id: 'tournament-1',
+    name: '새해 대회',
+    venueId: 'venue-1',
+    courseId: 'course-1',
+    holes: 9,
+    startsAt: '2027-01-01T00:00:00.000Z',
+    endsAt: '2027-02-01T00:00:00.000Z',
+  };
+  fakeApi.on('GET /tournaments', page([tournament]));
+  await openForm(undefined, aUser());
+  fireEvent.press(await screen.findByRole('radio', { name: '새해 대회' }));
+  await pressText('두 바퀴');
+  expect(screen.getByText(/대회와 홀 수가 달라서/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByTestId('holes-9'));
+  expect(await save()).toMatchObject({ tournamentId: 'tournament-1', courseId: 'course-1' });
+});
+
+test('editing the details keeps the date and the strokes', async () => {
+  await openForm({ roundId: 'round-1' });
+  await pressText('두 바퀴');
+  expect(await save()).toMatchObject({
+    playedAt: aRound().playedAt,
+    players: [aLine([...aLine().strokes, ...PARS.map(() => null)])],
+  });
+});
