@@ -11,22 +11,31 @@ import { OptionRow } from './OptionRow';
 import { QueryView } from './QueryView';
 import { SearchField } from './SearchField';
 
-/** Picks a venue by name or address. With `noneLabel`, it also offers `onSelect(null)`. */
-export function VenuePickerSheet({ title, selectedId, noneLabel, onSelect, ...sheet }) {
+/**
+ * Picks a venue by name or address. `venueIds` limits the choice; with `noneLabel`, it also offers
+ * `onSelect(null)`.
+ */
+export function VenuePickerSheet({ title, venueIds, selectedId, noneLabel, onSelect, ...sheet }) {
   const { t } = useTranslation();
 
   return (
     <BottomSheet scroll={false} title={title ?? t('venuePicker.title')} {...sheet}>
-      <VenueOptions selectedId={selectedId} noneLabel={noneLabel} onSelect={onSelect} />
+      <VenueOptions
+        venueIds={venueIds}
+        selectedId={selectedId}
+        noneLabel={noneLabel}
+        onSelect={onSelect}
+      />
     </BottomSheet>
   );
 }
 
-function VenueOptions({ selectedId, noneLabel, onSelect }) {
+function VenueOptions({ venueIds, selectedId, noneLabel, onSelect }) {
   const { t } = useTranslation();
   const venues = useVenueList();
   const [typed, setTyped] = useState('');
-  const matches = filterVenues(venues.data ?? [], typed);
+  const offered = (venues.data ?? []).filter(({ id }) => venueIds?.includes(id) ?? true);
+  const matches = filterVenues(offered, typed);
 
   return (
     <>
