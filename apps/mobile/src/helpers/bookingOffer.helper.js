@@ -17,16 +17,17 @@ const isChoice = (booking, choice) =>
  * @param {object[]} own.reservations upcoming, at this venue
  * @param {object} [own.original] the reservation being changed
  * @param {object} [own.unanswered] the slot of a hold that got no answer
+ * @param {boolean} [own.beingPaid] the first hold has a payment under way, and must be left alone
  * @returns {{reservations, original, holds: object[], replaceable, movable: object[]}} `movable`
  *   is the time that counts as free for this player
  */
-export function ownTimeOf({ reservations, original, unanswered }) {
+export function ownTimeOf({ reservations, original, unanswered, beingPaid }) {
   if (original) {
     const movable = [original, original.pendingChange].filter(Boolean);
     return { reservations, original, holds: [], movable };
   }
   const holds = reservations.filter(({ status }) => status === 'pending_payment');
-  const replaceable = holds.length === 1 ? holds[0] : undefined;
+  const replaceable = holds.length === 1 && !beingPaid ? holds[0] : undefined;
   return { reservations, holds, replaceable, movable: [unanswered, replaceable].filter(Boolean) };
 }
 
@@ -75,6 +76,18 @@ export function offerFor(day, choice, own, now) {
 
   const differenceKRW = changeDifference(own.original, { ...choice, priceKRW });
   return { kind: 'change', bayId: bayIds[0], differenceKRW };
+}
+
+/**
+ * How one bay stands at a start: `free`, `maintenance`, `mine`, `too_short` or `taken`.
+ * @param {object} option from the domain's `startOptions` for any bay, with the `durationMin` asked
+ * @param {object[]} reservations the player's own
+ */
+export function bayStateAt(bay, option, reservations) {
+  if (option.freeBayIds.includes(bay.id)) return 'free';
+  if (bay.status !== 'open') return 'maintenance';
+  if (reservations.some((own) => own.bayId === bay.id && overlaps(own, option))) return 'mine';
+  return option.priceKRW === null ? 'too_short' : 'taken';
 }
 
 /** Those of `bayIds` in which a choice can be held while `hold` is kept too. */

@@ -13,6 +13,8 @@ export const isFree = (option) => option?.state === 'free';
 
 export const overlaps = (a, b) => toMs(a.start) < endOf(b) && toMs(b.start) < endOf(a);
 
+export const bayNameOf = (bays, bayId) => bays.find(({ id }) => id === bayId)?.name;
+
 /** The date under which a start is listed: the day before, when it is after midnight. */
 export const listedDateOf = (venue, start) => openingDateOf(venue, start) ?? koreanDate(start);
 

@@ -24,7 +24,16 @@ const release = (reservationId) =>
 export const useHoldSlot = () => useReservationWrite(hold);
 
 /** A mutation that takes a reservation's id and lets go of its unpaid hold or unpaid change. */
-export const useReleaseHold = () => useReservationWrite(release);
+export function useReleaseHold() {
+  const queryClient = useQueryClient();
+
+  return useReservationWrite(async (reservationId) => {
+    const released = await release(reservationId);
+    // Until the times are read again, the released one would look like somebody else's.
+    await queryClient.invalidateQueries({ queryKey: cacheKeys.allAvailability });
+    return released;
+  });
+}
 
 /**
  * A mutation that holds the first of `bayIds` that nobody has taken meanwhile. It takes

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { overlaps } from '../../helpers/bookingTimes.helper';
+import { bayStateAt } from '../../helpers/bookingOffer.helper';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { haptics } from '../../platform/haptics';
@@ -53,15 +53,6 @@ export function BayBoard({ options, bays, choice, own, onChoose }) {
   const format = useFormat();
   const columns = columnsFor(bays.length, useLargeText() ? 2 : 5);
 
-  function stateOf(bay, { start, freeBayIds, priceKRW }) {
-    const wanted = { start, durationMin: choice.durationMin };
-    if (freeBayIds.includes(bay.id)) return 'free';
-    if (bay.status !== 'open') return 'maintenance';
-    if (own.reservations.some((mine) => mine.bayId === bay.id && overlaps(mine, wanted)))
-      return 'mine';
-    return priceKRW === null ? 'too_short' : 'taken';
-  }
-
   return options.map((option) => {
     const { start, freeBayIds, priceKRW } = option;
     const summary =
@@ -79,7 +70,11 @@ export function BayBoard({ options, bays, choice, own, onChoose }) {
         </View>
         <ChipGrid label={format.time(start)} columns={columns}>
           {bays.map((bay) => {
-            const state = stateOf(bay, option);
+            const state = bayStateAt(
+              bay,
+              { ...option, durationMin: choice.durationMin },
+              own.reservations,
+            );
             // With any bay chosen, no single cell is the choice.
             const selected = state === 'free' && start === choice.start && bay.id === choice.bayId;
             return (

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChoiceChip } from '../../components/ChoiceChip';
+import { bayNameOf } from '../../helpers/bookingTimes.helper';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -13,8 +14,6 @@ import { layoutStyles } from '../../styles/layout.styles';
 import { usePriceText } from './usePriceText';
 
 const KINDS_THAT_CONTINUE = ['hold', 'resume', 'change'];
-
-const nameOf = (bays, bayId) => bays.find(({ id }) => id === bayId)?.name;
 
 /** A line of the bar. Large text starts from the smaller size, to leave room for the times. */
 function BarText({ strong, ...props }) {
@@ -46,7 +45,7 @@ function Unavailable({ choice, offer, bays, onChoose }) {
             role="button"
             aria-checked={undefined}
             label={format.time(start)}
-            detail={bayId ? nameOf(bays, bayId) : format.won(priceKRW)}
+            detail={bayId ? bayNameOf(bays, bayId) : format.won(priceKRW)}
             style={styles.suggestion}
             onPress={() => onChoose({ start, bayId })}
           />
@@ -79,7 +78,7 @@ function Summary({ choice, offer, bays, lowestPrice }) {
       <BarText strong>{slotText(choice)}</BarText>
       {offer.kind === 'change' && (
         <View style={layoutStyles.rowBetween}>
-          <BarText tone="secondary">{nameOf(bays, offer.bayId)}</BarText>
+          <BarText tone="secondary">{bayNameOf(bays, offer.bayId)}</BarText>
           <BarText strong tone="accent">
             {t(differenceKRW === 0 ? 'change.noDifference' : `change.${direction}`, {
               amount: format.won(Math.abs(differenceKRW)),
@@ -101,7 +100,7 @@ export function BookingBar({ next, ...props }) {
 
   return (
     <>
-      {kind === 'unavailable' ? <Unavailable {...props} /> : <Summary {...props} />}
+      {kind === 'unavailable' && !next.busy ? <Unavailable {...props} /> : <Summary {...props} />}
       {next.error && kind === 'hold' && online && (
         <AppText role="alert" variant="label" tone="bad">
           {errorText(next.error)}

@@ -33,13 +33,13 @@ function Confirmation({ reservation, stillUnpaid, now }) {
           {t('confirmed.heading')}
         </AppText>
       </View>
-      {stillUnpaid.map((held) => (
-        <UnpaidHoldCard key={held.id} reservation={held} now={now} />
-      ))}
       <BookingCode code={reservation.code} />
       <ReservationRecap reservation={reservation}>
         <AmountLine label={t('confirmed.paid')} amountKRW={reservation.priceKRW} />
       </ReservationRecap>
+      {stillUnpaid.map((held) => (
+        <UnpaidHoldCard key={held.id} reservation={held} now={now} />
+      ))}
       <View style={layoutStyles.stack}>
         <DirectionsButton venueId={reservation.venueId} />
         <ShareWithGroupButton reservation={reservation} />

@@ -5,6 +5,7 @@ import { QueryView } from '../../components/QueryView';
 import { offerFor, ownTimeOf } from '../../helpers/bookingOffer.helper';
 import { priceOfDuration } from '../../helpers/bookingTimes.helper';
 import { useUnansweredHold } from '../../hooks/useHoldSlot';
+import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useUpcoming } from '../../hooks/useUpcoming';
 import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
 import { BayAndPlayers } from './BayAndPlayers';
@@ -23,10 +24,12 @@ import { useContinue } from './useContinue';
 export function BookingForm({ venue, original, preset }) {
   const { t } = useTranslation('booking');
   const { now, reservations, unpaid } = useUpcoming();
+  const here = reservations.filter(({ venueId }) => venueId === venue.id);
   const own = ownTimeOf({
-    reservations: reservations.filter(({ venueId }) => venueId === venue.id),
-    unanswered: useUnansweredHold(reservations),
+    reservations: here,
     original,
+    unanswered: useUnansweredHold(reservations),
+    beingPaid: useIsBeingPaid(here.find(({ status }) => status === 'pending_payment')),
   });
 
   const { choice, calendar, availability, ...form } = useBookingChoice(venue, preset, now);
@@ -95,7 +98,7 @@ export function BookingForm({ venue, original, preset }) {
           </View>
         )}
       </QueryView>
-      {next.question && <ReplaceHoldSheet choice={choice} {...next.question} />}
+      {next.question && <ReplaceHoldSheet choice={choice} bays={bays} {...next.question} />}
     </Page>
   );
 }

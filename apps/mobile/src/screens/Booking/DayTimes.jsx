@@ -68,13 +68,6 @@ export function DayTimes({ venue, days, availability, choice, own, now, onChoose
         {!inAnyBay.some(isFree) && (
           <NoTimes venue={venue} days={days} choice={choice} onChoose={onChoose} />
         )}
-        {freeElsewhere && (
-          <Button
-            variant="text"
-            label={t('bay.showAll')}
-            onPress={() => onChoose({ bayId: null })}
-          />
-        )}
         {groupByDayPart(starts, choice.date).map(({ part, options }) => {
           const label = t(`parts.${part}`, { date: format.monthDay(addDays(choice.date, 1)) });
           const group = { label, options, choice, onChoose };
@@ -87,6 +80,13 @@ export function DayTimes({ venue, days, availability, choice, own, now, onChoose
             </View>
           );
         })}
+        {freeElsewhere && (
+          <Button
+            variant="text"
+            label={t('bay.showAll')}
+            onPress={() => onChoose({ bayId: null })}
+          />
+        )}
       </>
     );
   }

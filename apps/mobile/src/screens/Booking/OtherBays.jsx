@@ -10,6 +10,7 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { ROUTES } from '../../constants/routes.constants';
+import { bayStateAt } from '../../helpers/bookingOffer.helper';
 import { isFree, listedDateOf, nearestBaysFirst } from '../../helpers/bookingTimes.helper';
 import { useDayAvailability } from '../../hooks/useAvailability';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -72,12 +73,8 @@ export function OtherBays({ venue, reservation, onHeld }) {
     const bayId = freeBayIds.includes(pickedBayId)
       ? pickedBayId
       : nearestBaysFirst(freeBayIds, day.bays, reservation.bayId)[0];
-    const stateOf = (bay) => {
-      if (freeBayIds.includes(bay.id)) return 'free';
-      if (bay.status !== 'open') return 'maintenance';
-      const isHere = (mine) => mine.bayId === bay.id && toMs(mine.start) === start;
-      return [reservation, ...reservations].some(isHere) ? 'mine' : 'taken';
-    };
+    const stateOf = (bay) =>
+      bayStateAt(bay, { ...option, freeBayIds, durationMin }, [reservation, ...reservations]);
 
     return (
       <>

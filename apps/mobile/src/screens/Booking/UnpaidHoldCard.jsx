@@ -10,6 +10,7 @@ import { ROUTES } from '../../constants/routes.constants';
 import { unpaidHoldOf } from '../../helpers/reservation.helper';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useReleaseHold } from '../../hooks/useHoldSlot';
+import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useOnline } from '../../hooks/useOnline';
 import { useSlotText } from '../../hooks/useSlotText';
 import { useToast } from '../../hooks/useToast';
@@ -25,6 +26,7 @@ export function UnpaidHoldCard({ reservation, now }) {
   const toast = useToast();
   const online = useOnline();
   const release = useReleaseHold();
+  const beingPaid = useIsBeingPaid(reservation);
 
   const hold = unpaidHoldOf(reservation, now);
   const kind = hold === reservation ? 'hold' : 'change';
@@ -35,32 +37,39 @@ export function UnpaidHoldCard({ reservation, now }) {
       () => {},
     );
 
+  const openCheckout = () =>
+    navigation.navigate(ROUTES.Checkout, { reservationId: reservation.id });
+
   return (
     <Card testID={`unpaid-${reservation.id}`} style={styles.unpaidCard}>
       <View style={layoutStyles.tightStack}>
         <AppText variant="subheading">{t(`${kind}.title`)}</AppText>
         <AppText>{slotText(hold)}</AppText>
         <AppText tone="secondary">{`${reservation.venueName} · ${hold.bayName}`}</AppText>
-        <HoldCountdown until={hold.holdExpiresAt} />
+        {!beingPaid && <HoldCountdown until={hold.holdExpiresAt} />}
       </View>
       {release.error && <Notice tone="bad" message={errorText(release.error)} />}
-      <View style={layoutStyles.wrap}>
-        <Button
-          variant="secondary"
-          label={t(`${kind}.release`)}
-          busy={release.isPending}
-          disabled={!online}
-          style={styles.sharedRowButton}
-          onPress={letGo}
-        />
-        <Button
-          label={t('hold.pay')}
-          amount={hold.differenceKRW ?? hold.priceKRW}
-          disabled={!online || release.isPending}
-          style={styles.sharedRowButton}
-          onPress={() => navigation.navigate(ROUTES.Checkout, { reservationId: reservation.id })}
-        />
-      </View>
+      {beingPaid ? (
+        <Button variant="secondary" label={t('checkout:checking.button')} onPress={openCheckout} />
+      ) : (
+        <View style={layoutStyles.wrap}>
+          <Button
+            variant="secondary"
+            label={t(`${kind}.release`)}
+            busy={release.isPending}
+            disabled={!online}
+            style={styles.sharedRowButton}
+            onPress={letGo}
+          />
+          <Button
+            label={t('hold.pay')}
+            amount={hold.differenceKRW ?? hold.priceKRW}
+            disabled={!online || release.isPending}
+            style={styles.sharedRowButton}
+            onPress={openCheckout}
+          />
+        </View>
+      )}
     </Card>
   );
 }
