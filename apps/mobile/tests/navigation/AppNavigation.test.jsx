@@ -36,6 +36,8 @@ test('a link that leads nowhere opens Home', async () => {
 });
 
 test('a link that arrives at the sign-in page continues after sign-in', async () => {
+  // In development, React Navigation reports the link as unhandled before it keeps it for later.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   await renderApp({ user: null });
   const [, openLink] = Linking.addEventListener.mock.calls.at(-1);
   await act(async () => openLink({ url: 'screenparkgolf://venues/venue-1' }));

@@ -22,8 +22,10 @@ const Stack = createNativeStackNavigator();
 
 const store = (name, state) => AsyncStorage.setItem(name, JSON.stringify({ state, version: 0 }));
 
-/** Lets answers that are already on their way arrive and render. */
-export const settle = () => act(() => new Promise((resolve) => setImmediate(resolve)));
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Lets answers on their way arrive (one turn), and the query cache announce them (another). */
+export const settle = () => act(() => nextTurn().then(nextTurn));
 
 async function prepareDevice({ user = aUser(), language = 'ko' }) {
   await store('language', { language });
@@ -60,7 +62,7 @@ export async function renderApp({ route, params, link, ...device } = {}) {
 
 /** Closes the app and launches it again with what it had stored. */
 export async function restartApp({ link } = {}) {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+  await settle();
   screen.unmount();
   await launch(<App />, link);
 }
