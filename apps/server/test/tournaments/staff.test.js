@@ -114,6 +114,7 @@ test('an entrant appears with their first verified round, and keeps their best',
   const { items } = bodyOf(await staff.get(pathOf(tournament, `/entrants?search=${search}`)));
   assert.deepEqual(items[0].standing, myStanding);
   assert.deepEqual(await idsIn(staff, pathOf(tournament, '/entrants?search=%25')), []);
+  assert.deepEqual(await idsIn(staff, pathOf(tournament, `/entrants?userId=${staff.id}`)), []);
 
   bodyOf(await player.delete(`/tournaments/${tournament.id}/entries/me`));
   assert.deepEqual(await standingsOf(tournament), []);

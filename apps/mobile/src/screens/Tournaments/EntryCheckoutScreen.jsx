@@ -1,5 +1,97 @@
-import { Page } from '../../components/Page';
+import { TERMS_VERSION } from '@screen-park-golf/domain/cancellation';
+import { withdrawalRefund } from '@screen-park-golf/domain/tournaments';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ROUTES } from '../../constants/routes.constants';
+import { isBeingChecked } from '../../helpers/reservationMoney.helper';
+import { useEnter, useStoreEntry } from '../../hooks/useEntry';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useToast } from '../../hooks/useToast';
+import { CheckoutFrame } from '../Checkout/CheckoutFrame';
+import { TournamentDetailScreen } from './TournamentDetailScreen';
+import { TournamentFacts } from './TournamentFacts';
+import { WithTournament } from './WithTournament';
 
-export function EntryCheckoutScreen() {
-  return <Page title="EntryCheckout" />;
+const FACTS = ['period', 'place', 'course'];
+const NO_WAY_IN = ['tournament_full', 'registration_closed'];
+
+export function EntryCheckoutScreen({ navigation, route }) {
+  const { t } = useTranslation('tournaments');
+  const { tournamentId } = route.params;
+  const leave = () => navigation.popTo(ROUTES.TournamentDetail, { tournamentId });
+
+  return (
+    <WithTournament tournamentId={tournamentId} title={t('checkout.title')}>
+      {(tournament) =>
+        // A link can lead here a player who has no entry to pay for.
+        tournament.myEntry?.feeKRW > 0 ? (
+          <EntryCheckout tournament={tournament} onLeave={leave} />
+        ) : (
+          <TournamentDetailScreen route={route} />
+        )
+      }
+    </WithTournament>
+  );
+}
+
+/** The button after a lapsed hold: it enters again or, once that has proved impossible, leaves. */
+function useReentry(tournament, onLeave) {
+  const { t } = useTranslation('tournaments');
+  const errorText = useErrorText('tournaments');
+  const { mutate, isPending, error } = useEnter(tournament);
+  const shutOut = NO_WAY_IN.includes(error?.code);
+
+  return {
+    label: t(shutOut ? 'checkout.back' : 'checkout.enterAgain'),
+    onPress: shutOut ? onLeave : () => mutate(),
+    busy: isPending,
+    error: error && errorText(error),
+  };
+}
+
+function EntryCheckout({ tournament, onLeave }) {
+  const { t } = useTranslation('tournaments');
+  const format = useFormat();
+  const showToast = useToast();
+  const storeEntry = useStoreEntry();
+  const renewal = useReentry(tournament, onLeave);
+  const entry = tournament.myEntry;
+  const refundKRW = withdrawalRefund(tournament, entry.feeKRW, useServerNow(1000));
+
+  function showPaid(payment) {
+    storeEntry({ ...entry, status: 'registered', netPaidKRW: payment.chargedKRW });
+    showToast(t('registered'));
+    onLeave();
+  }
+
+  return (
+    <CheckoutFrame
+      title={t('checkout.title')}
+      purpose="tournament"
+      refId={entry.id}
+      amountKRW={entry.feeKRW}
+      termsVersion={TERMS_VERSION}
+      holdExpiresAt={entry.holdExpiresAt}
+      closed={entry.status !== 'pending_payment' && entry.withdrawReason !== 'expired'}
+      capturing={entry.payments.some(isBeingChecked)}
+      summary={<TournamentFacts tournament={tournament} facts={FACTS} />}
+      priceLines={[{ label: t('facts.fee'), amountKRW: entry.feeKRW }]}
+      terms={
+        <AppText testID="refund-terms" variant="caption" tone="secondary">
+          {t(refundKRW > 0 ? 'checkout.terms' : 'checkout.lateTerms', {
+            when: format.dateTime(tournament.startsAt),
+            amount: format.won(entry.feeKRW),
+          })}
+        </AppText>
+      }
+      warning={
+        refundKRW === 0 && { title: t('checkout.lateTitle'), message: t('checkout.lateMessage') }
+      }
+      renewal={renewal}
+      onPaid={showPaid}
+      onClosed={onLeave}
+    />
+  );
 }

@@ -1,5 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Page } from '../../components/Page';
+import { TabStrip } from '../../components/TabStrip';
+import { layoutStyles } from '../../styles/layout.styles';
+import { Rankings } from './Rankings';
+import { TournamentList } from './TournamentList';
+
+const VIEWS = ['list', 'rankings'];
 
 export function TournamentsScreen() {
-  return <Page tab title="Tournaments" />;
+  const { t } = useTranslation('tournaments');
+  const [view, setView] = useState('list');
+  const options = VIEWS.map((value) => ({
+    value,
+    label: t(`${value}.tab`),
+    testID: `tournaments-${value}`,
+  }));
+
+  return (
+    <Page tab scroll={false} title={t('title')}>
+      <View style={layoutStyles.gutter}>
+        <TabStrip value={view} onChange={setView} options={options} />
+      </View>
+      {view === 'list' ? <TournamentList /> : <Rankings />}
+    </Page>
+  );
 }

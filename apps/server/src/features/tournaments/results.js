@@ -109,21 +109,22 @@ export async function listSubmittedRounds(db, tournament, staff, { view, cursor,
 }
 
 /** Registered players in the order that they entered, each with their standing. */
-export async function listEntrants(db, tournament, { search, cursor, limit }) {
+export async function listEntrants(db, tournament, { search, userId, cursor, limit }) {
   const entrants = entrantsOf(db, tournament.id)
     .innerJoin('users', 'users.id', 'userId')
     .select(['entries.id', 'seq', 'nickname', 'feeKRW as paidKRW', 'entries.createdAt'])
     .$if(Boolean(search), (query) =>
       query.where(sql`strpos(nickname_key, ${nicknameKey(search)}) > 0`),
     )
+    .$if(Boolean(userId), (query) => query.where('userId', '=', userId))
     .$if(cursor !== undefined, (query) => query.where('seq', '>', cursor))
     .orderBy('seq');
   const page = await fetchPage(entrants, limit, ({ seq }) => seq);
-  const userIds = page.items.map(({ userId }) => userId);
+  const userIds = page.items.map((entrant) => entrant.userId);
   const standings = await standingsOfPlayers(db, tournament, userIds);
   const items = page.items.map((entrant) => ({
     ...entrant,
-    standing: standings.find(({ userId }) => userId === entrant.userId) ?? null,
+    standing: standings.find((row) => row.userId === entrant.userId) ?? null,
   }));
   return { ...page, items };
 }

@@ -42,6 +42,7 @@ export function resultRoutes(app, ctx) {
         params: idParams,
         querystring: pageQuery(z.int()).extend({
           search: text(50, 0).optional().describe('Part of a nickname.'),
+          userId: id.optional(),
         }),
         response: { 200: listOf(entrantSchema) },
       },

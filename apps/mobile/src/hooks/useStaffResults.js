@@ -1,0 +1,73 @@
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { cacheKeys } from '../constants/cacheKeys.constants';
+import { createDeviceStore } from '../services/deviceStore';
+import { sendWithSavedKey } from '../services/requestKeys';
+import {
+  fetchEntrants,
+  fetchStaffTournaments,
+  fetchSubmittedRounds,
+  reviewRound,
+  uploadResult,
+} from '../services/results.api';
+import { usePagedQuery, useScreenQuery } from './useScreenQuery';
+
+const TOUCHED = [cacheKeys.staff, cacheKeys.tournaments, cacheKeys.allRankings, cacheKeys.rounds];
+
+const useDrafts = createDeviceStore('result-drafts', () => ({}), { perPlayer: true });
+
+/** An infinite query of the tournaments whose results this staff member may still record. */
+export const useStaffTournaments = () =>
+  usePagedQuery({
+    queryKey: cacheKeys.staffResults('tournaments'),
+    fetchPage: fetchStaffTournaments,
+  });
+
+export const useEntrants = (tournamentId, search) =>
+  usePagedQuery({
+    queryKey: cacheKeys.staffResults(tournamentId, 'entrants', search),
+    fetchPage: (cursor, signal) => fetchEntrants(tournamentId, { search, cursor }, signal),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+
+/** A query of one entrant, whose data is null if that player is not registered. */
+export const useEntrant = (tournamentId, userId) =>
+  useScreenQuery({
+    queryKey: cacheKeys.staffResults(tournamentId, 'entrant', userId),
+    queryFn: async ({ signal }) =>
+      (await fetchEntrants(tournamentId, { userId }, signal)).items[0] ?? null,
+  });
+
+/** @param {'waiting' | 'all'} view */
+export const useSubmittedRounds = (tournamentId, view) =>
+  usePagedQuery({
+    queryKey: cacheKeys.staffResults(tournamentId, 'rounds', view),
+    fetchPage: (cursor, signal) => fetchSubmittedRounds(tournamentId, { view, cursor }, signal),
+    staleTime: 0,
+  });
+
+/** As `useState`, for the scores being entered for one entrant. They outlive the screen and app. */
+export function useResultDraft(tournamentId, userId) {
+  const name = `${tournamentId}:${userId}`;
+  return [useDrafts((drafts) => drafts[name]), (draft) => useDrafts.setState({ [name]: draft })];
+}
+
+function useResultWrite(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: () => TOUCHED.forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  });
+}
+
+/** A mutation that takes `{userId, venueId, playedAt, strokes}`. */
+export const useUploadResult = (tournamentId) =>
+  useResultWrite((result) =>
+    sendWithSavedKey('result', { tournamentId, result }, (key) =>
+      uploadResult(tournamentId, result, key),
+    ),
+  );
+
+/** A mutation that takes `confirm` or `reject`. */
+export const useReviewRound = (tournamentId, round) =>
+  useResultWrite((action) => reviewRound(tournamentId, round, action));

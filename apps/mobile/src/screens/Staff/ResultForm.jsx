@@ -1,0 +1,102 @@
+import { strokesFor } from '@screen-park-golf/domain/scoring';
+import { toIso } from '@screen-park-golf/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Page } from '../../components/Page';
+import { ScoreSheet } from '../../components/ScoreSheet';
+import { ROUTES } from '../../constants/routes.constants';
+import { scoreText } from '../../helpers/round.helper';
+import { nearestPlayTime } from '../../helpers/tournament.helper';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useResultDraft, useUploadResult } from '../../hooks/useStaffResults';
+import { useToast } from '../../hooks/useToast';
+import { ActionTrouble } from '../Tournaments/ActionTrouble';
+import { WhereAndWhen } from './WhereAndWhen';
+
+/** One entrant's scores, on the scorecard's own sheet. */
+export function ResultForm({ tournament, entrant }) {
+  const { t } = useTranslation('tournaments');
+  const { t: scorecardText } = useTranslation('scorecard');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const showToast = useToast();
+  const online = useOnline();
+  const now = useServerNow();
+  const { venueIds } = useAccount();
+  const upload = useUploadResult(tournament.id);
+  const [saved, saveDraft] = useResultDraft(tournament.id, entrant.userId);
+  const [asking, setAsking] = useState(false);
+
+  const draft = {
+    venueId: tournament.venueId ?? saved?.venueId ?? venueIds[0],
+    playedAt: nearestPlayTime(tournament, saved?.playedAt ?? now, now),
+    strokes: strokesFor(tournament.holes, saved?.strokes),
+  };
+  const change = (fields) => saveDraft({ ...draft, ...fields });
+  const name = entrant.nickname ?? t('deletedPlayer');
+  const blanks = draft.strokes.filter((strokes) => strokes === null).length;
+  const lacking = blanks > 0 ? t('staff.form.blanks', { count: blanks }) : null;
+  const missing = draft.venueId ? lacking : t('staff.form.noVenue');
+
+  function send() {
+    const result = { ...draft, userId: entrant.userId, playedAt: toIso(draft.playedAt) };
+    upload.mutate(result, {
+      onSuccess() {
+        setAsking(false);
+        saveDraft(undefined);
+        showToast(t('staff.form.done', { name }));
+        navigation.popTo(ROUTES.StaffResults, { tournamentId: tournament.id });
+      },
+    });
+  }
+
+  return (
+    <Page
+      scroll={false}
+      title={t('staff.form.title')}
+      footer={
+        <>
+          <ActionTrouble />
+          <Button
+            testID="result-save"
+            label={missing ?? t('staff.form.upload')}
+            disabled={!online || Boolean(missing)}
+            onPress={() => setAsking(true)}
+          />
+        </>
+      }
+    >
+      <ScoreSheet
+        pars={tournament.pars}
+        players={[{ name, strokes: draft.strokes }]}
+        onChange={(_, hole, value) =>
+          change({ strokes: draft.strokes.map((old, at) => (at === hole ? value : old)) })
+        }
+        header={<WhereAndWhen tournament={tournament} draft={draft} now={now} onChange={change} />}
+      />
+      <ConfirmDialog
+        visible={asking}
+        title={t('staff.form.question', { name })}
+        message={t('staff.form.message')}
+        confirmLabel={t('staff.form.upload')}
+        busy={upload.isPending}
+        confirmDisabled={!online}
+        onConfirm={send}
+        onDismiss={() => setAsking(false)}
+      >
+        <AppText variant="title">
+          {scoreText(draft.strokes, tournament.pars, scorecardText)}
+        </AppText>
+        <AppText>{format.dateTime(draft.playedAt)}</AppText>
+        <ActionTrouble error={upload.error} />
+      </ConfirmDialog>
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { PrevNext } from '../../components/PrevNext';
+import { VenuePickerSheet } from '../../components/VenuePickerSheet';
+import { nearestPlayTime } from '../../helpers/tournament.helper';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormat } from '../../hooks/useFormat';
+import { VenueChoice } from '../Tournaments/VenueChoice';
+
+const TIME_STEP_MS = 30 * MINUTE_MS;
+
+/** Where and when a result was played. The time decides ties and the ranking's month. */
+export function WhereAndWhen({ tournament, draft, now, onChange }) {
+  const { t } = useTranslation('tournaments');
+  const format = useFormat();
+  const { role, venueIds } = useAccount();
+  const [picking, setPicking] = useState(false);
+
+  function arrow(name, stepMs) {
+    const playedAt = nearestPlayTime(tournament, draft.playedAt + stepMs, now);
+    return {
+      label: t(`staff.form.${name}`),
+      disabled: playedAt === draft.playedAt,
+      onPress: () => onChange({ playedAt }),
+    };
+  }
+
+  function pick({ id }) {
+    setPicking(false);
+    onChange({ venueId: id });
+  }
+
+  return (
+    <>
+      <AppText variant="label" tone="secondary">
+        {t('staff.form.played')}
+      </AppText>
+      {tournament.scope === 'national' && (
+        <VenueChoice venueId={draft.venueId} onPress={() => setPicking(true)} />
+      )}
+      <PrevNext
+        value={format.date(draft.playedAt)}
+        previous={arrow('dayBefore', -DAY_MS)}
+        next={arrow('dayAfter', DAY_MS)}
+      />
+      <PrevNext
+        value={format.time(draft.playedAt)}
+        previous={arrow('earlier', -TIME_STEP_MS)}
+        next={arrow('later', TIME_STEP_MS)}
+      />
+      <VenuePickerSheet
+        visible={picking}
+        venueIds={role === 'admin' ? undefined : venueIds}
+        selectedId={draft.venueId}
+        onSelect={pick}
+        onDismiss={() => setPicking(false)}
+      />
+    </>
+  );
+}

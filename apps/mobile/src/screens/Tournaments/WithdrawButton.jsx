@@ -1,0 +1,68 @@
+import { withdrawalRefund } from '@screen-park-golf/domain/tournaments';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountLine } from '../../components/AmountLine';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useWithdraw } from '../../hooks/useEntry';
+import { useOnline } from '../../hooks/useOnline';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useToast } from '../../hooks/useToast';
+import { ActionTrouble } from './ActionTrouble';
+
+/** Withdraws a registered player, after showing what they would get back. */
+export function WithdrawButton({ tournament }) {
+  const { t } = useTranslation('tournaments');
+  const showToast = useToast();
+  const online = useOnline();
+  const now = useServerNow(1000);
+  const withdraw = useWithdraw(tournament);
+  const [asking, setAsking] = useState(false);
+  const paidKRW = tournament.myEntry.netPaidKRW;
+  const refundKRW = withdrawalRefund(tournament, paidKRW, now);
+
+  const confirm = () =>
+    withdraw.mutate(refundKRW, { onSuccess: () => showToast(t('withdraw.done')) });
+
+  function dismiss() {
+    setAsking(false);
+    withdraw.reset();
+  }
+
+  return (
+    <>
+      <Button
+        testID="tournament-withdraw"
+        variant="danger"
+        label={t('withdraw.action')}
+        disabled={!online}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        destructive
+        visible={asking}
+        title={t('withdraw.question')}
+        message={t(refundKRW < paidKRW ? 'withdraw.noRefund' : 'withdraw.message')}
+        confirmLabel={t('withdraw.action')}
+        cancelLabel={t('withdraw.stay')}
+        busy={withdraw.isPending}
+        confirmDisabled={!online}
+        onConfirm={confirm}
+        onDismiss={dismiss}
+      >
+        {paidKRW > 0 && (
+          <>
+            <AmountLine label={t('withdraw.paid')} amountKRW={paidKRW} />
+            <AmountLine
+              total
+              testID="withdraw-refund"
+              label={t('withdraw.refund')}
+              amountKRW={refundKRW}
+            />
+          </>
+        )}
+        <ActionTrouble error={withdraw.error} />
+      </ConfirmDialog>
+    </>
+  );
+}
