@@ -1,3 +1,18 @@
+import './forms/zodSetup.js';
+import '@mantine/core/styles.css';
+import './admin.css';
+import './locales/i18n.js';
+import { MantineProvider } from '@mantine/core';
+import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { RouterProvider } from 'react-router/dom';
+import { router } from './router.jsx';
+import { theme, themeVariables } from './theme.js';
 
-createRoot(document.getElementById('root')).render(<h1>스크린 파크골프 관리</h1>);
+createRoot(document.getElementById('root')).render(
+  <StrictMode>
+    <MantineProvider theme={theme} cssVariablesResolver={themeVariables} forceColorScheme="light">
+      <RouterProvider router={router} />
+    </MantineProvider>
+  </StrictMode>,
+);

@@ -67,6 +67,7 @@ describe('editing a venue', () => {
     const [won, lost] = answers.toSorted((a, b) => a.status - b.status);
     assertRefused(lost, 409, 'venue_changed');
     assert.deepEqual(await open(venue), bodyOf(won));
+    assert.deepEqual(lost.body.current, won.body);
   });
 
   test('a booking or a new holiday is not a competing edit', async () => {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { date, id, text } from './fields.js';
 
-export const ROLES = ['player', 'staff', 'admin'];
+export const USER_ROLES = ['player', 'staff', 'admin'];
 
 export const searchText = text(254);
 
 export const roleInput = z.object({
-  role: z.enum(ROLES),
+  role: z.enum(USER_ROLES),
   venueIds: z.array(id).max(1000).default([]),
 });
 

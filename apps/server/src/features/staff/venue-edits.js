@@ -8,10 +8,11 @@ import { assertAcknowledged } from './affected-bookings.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** A digest of what staff can edit. The row's `revision` would also move with every holiday. */
-const versionOf = (venue) => hash('sha256', JSON.stringify(venueSchema.parse(venue)));
-
-export const withVersion = (venue) => ({ ...venue, version: versionOf(venue) });
+/** What staff can edit, with its digest. The row's `revision` would also move with each holiday. */
+export function withVersion(venue) {
+  const editable = venueSchema.parse(venue);
+  return { ...editable, version: hash('sha256', JSON.stringify(editable)) };
+}
 
 /**
  * Runs some deletions, or undoes them all if any record still refers to what they delete.
@@ -56,8 +57,9 @@ async function saveBays(trx, venue, bays) {
 export async function editVenue({ clock }, trx, venueId, input) {
   const { version, acknowledgement, bays, rates, closures, hours, ...details } = input;
   const before = await lockVenue(trx, venueId);
-  if (version !== versionOf(before)) {
-    throw conflict('venue_changed', 'Someone else has edited this venue since you opened it.');
+  const current = withVersion(before);
+  if (version !== current.version) {
+    throw conflict('venue_changed', 'Someone else has edited this venue meanwhile.', { current });
   }
 
   await trx

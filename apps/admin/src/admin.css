@@ -1,0 +1,50 @@
+html {
+  /* Keeps a focused field clear of a form's sticky save bar. */
+  scroll-padding-bottom: 8rem;
+}
+
+body {
+  background: var(--page);
+  word-break: keep-all;
+  overflow-wrap: break-word;
+}
+
+.mantine-Button-root,
+.mantine-Input-wrapper {
+  --button-height-md: 2.75rem;
+  --input-height-md: 2.75rem;
+}
+
+.mantine-Button-root:not(:disabled):hover {
+  opacity: 0.9;
+}
+
+.section-link {
+  padding: 0.625rem 1rem;
+  border-radius: 999px;
+  color: var(--mantine-color-white);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.section-link:hover {
+  color: var(--accent);
+}
+
+.section-link.active {
+  background: var(--accent);
+  color: var(--mantine-color-black);
+}
+
+header :focus-visible {
+  outline: 2px solid var(--mantine-color-white);
+  outline-offset: 2px;
+}
+
+/* The padding makes a link in a table as tall as a button, without stretching its row. */
+td .mantine-Anchor-root {
+  display: inline-block;
+  margin-block: -0.625rem;
+  padding-block: 0.625rem;
+  font-weight: 600;
+}

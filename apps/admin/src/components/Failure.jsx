@@ -1,0 +1,16 @@
+import { Alert, Group, Text } from '@mantine/core';
+import { useWords } from '../locales/useWords.js';
+
+/** Says why a call failed, if it did, with any way forward as children. */
+export function Failure({ error, children }) {
+  const { failure } = useWords();
+  if (!error) return null;
+  return (
+    <Alert color="bad">
+      <Group justify="space-between">
+        <Text c="bad">{failure(error)}</Text>
+        {children}
+      </Group>
+    </Alert>
+  );
+}

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+// The content security policy forbids eval. This must run before any schema is built.
+z.config({ jitless: true });

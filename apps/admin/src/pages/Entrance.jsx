@@ -1,0 +1,94 @@
+import { Alert, Button, Container, Group, Image, Text } from '@mantine/core';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { NavLink, Outlet, ScrollRestoration } from 'react-router';
+import { useList, useRead, useWrite } from '../api/hooks.js';
+import { keepToken, useToken } from '../api/session.js';
+import { LanguageButton } from '../components/LanguageButton.jsx';
+import { Loaded } from '../components/Loaded.jsx';
+import { useWords } from '../locales/useWords.js';
+import { SignInPage } from './SignInPage.jsx';
+
+const STAFF_SECTIONS = ['bookings', 'venues', 'tournaments', 'courses', 'payments'];
+const SECTIONS_BY_ROLE = { staff: STAFF_SECTIONS, admin: [...STAFF_SECTIONS, 'roles', 'holidays'] };
+
+// Without a connection a call fails at once and says so, instead of going out later, unwatched.
+const defaultOptions = {
+  queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+  mutations: { networkMode: 'always' },
+};
+
+function Cache({ children }) {
+  const [client] = useState(() => new QueryClient({ defaultOptions }));
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
+function TopBar({ user }) {
+  const { t } = useWords();
+  const signOut = useWrite(() => ({ method: 'post', url: '/auth/sign-out' }), {
+    onSettled: () => keepToken(null),
+  });
+  return (
+    <Container component="header" fluid bg="ink" px={0}>
+      <Container size="lg">
+        <Group gap="xs" py="xs">
+          <Image src={`${import.meta.env.BASE_URL}mark.svg`} alt={t('appName')} w={36} />
+          <Group component="nav" gap={0}>
+            {SECTIONS_BY_ROLE[user?.role]?.map((section) => (
+              <NavLink key={section} to={`/${section}`} className="section-link">
+                {t(`${section}.title`)}
+              </NavLink>
+            ))}
+          </Group>
+          <Group gap={0} ml="auto">
+            <Text c="gray.4" visibleFrom="md" truncate maw={200} px="sm">
+              {user?.nickname ?? user?.email}
+            </Text>
+            <LanguageButton />
+            <Button px="sm" loading={signOut.isPending} onClick={() => signOut.mutate()}>
+              {t('signIn.signOut')}
+            </Button>
+          </Group>
+        </Group>
+      </Container>
+    </Container>
+  );
+}
+
+function StaffPages({ user }) {
+  return (
+    <Loaded query={useList('/staff/venues')}>
+      {(venues) => <Outlet context={{ ...user, venues, isAdmin: user.role === 'admin' }} />}
+    </Loaded>
+  );
+}
+
+function SignedIn() {
+  const { t } = useWords();
+  const account = useRead('/account');
+  return (
+    <>
+      <TopBar user={account.data} />
+      <Container component="main" size="lg" py="lg">
+        <Loaded query={account}>
+          {(user) =>
+            SECTIONS_BY_ROLE[user.role] ? (
+              <StaffPages user={user} />
+            ) : (
+              <Alert color="waiting" title={t('signIn.notStaff')}>
+                <Text>{t('signIn.askForRole', { email: user.email })}</Text>
+              </Alert>
+            )
+          }
+        </Loaded>
+      </Container>
+      <ScrollRestoration />
+    </>
+  );
+}
+
+/** Sign-in, or the frame around every page. Each session has a cache of its own. */
+export function Entrance() {
+  const token = useToken();
+  return <Cache key={token}>{token ? <SignedIn /> : <SignInPage />}</Cache>;
+}

@@ -1,0 +1,70 @@
+import { Text } from '@mantine/core';
+import { useRead, useRecordId, useStaffMember } from '../../api/hooks.js';
+import { ConfirmButton, DialogButton } from '../../components/Dialog.jsx';
+import { Facts, Page, Panel } from '../../components/layout.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { useWords } from '../../locales/useWords.js';
+import { Entrants, Results } from './resultTables.jsx';
+import { TournamentStatus, entrantsOf } from './summary.jsx';
+import { TournamentDialog } from './TournamentDialog.jsx';
+
+function Actions({ tournament }) {
+  const { t } = useWords();
+  const url = `/staff/tournaments/${tournament.id}`;
+  return (
+    <>
+      <ConfirmButton
+        danger
+        label={t('tournaments.callOff')}
+        question={t('tournaments.callOffQuestion')}
+        request={{ method: 'post', url: `${url}/call-off`, data: {} }}
+      />
+      <ConfirmButton
+        label={t('tournaments.finish')}
+        question={t('tournaments.finishQuestion')}
+        request={{ method: 'patch', url, data: { status: 'finished' } }}
+      />
+      <DialogButton
+        dialog={(close) => (
+          <TournamentDialog tournament={tournament} onSaved={close} onClose={close} />
+        )}
+      >
+        {t('tournaments.edit')}
+      </DialogButton>
+    </>
+  );
+}
+
+function Tournament({ tournament }) {
+  const { t, dateTime, won } = useWords();
+  const { isAdmin, venueIds } = useStaffMember();
+  const manages = isAdmin || venueIds.includes(tournament.venueId);
+  return (
+    <Page
+      title={tournament.name}
+      badge={<TournamentStatus tournament={tournament} />}
+      actions={manages && tournament.status !== 'finished' && <Actions tournament={tournament} />}
+    >
+      <Panel>
+        <Facts
+          facts={{
+            venue: tournament.venueName ?? t('tournaments.national'),
+            course: t('format.course', { name: tournament.courseName, holes: tournament.holes }),
+            fee: won(tournament.feeKRW),
+            startsAt: dateTime(tournament.startsAt),
+            endsAt: dateTime(tournament.endsAt),
+            entrants: entrantsOf(tournament),
+          }}
+        />
+        {tournament.rules && <Text style={{ whiteSpace: 'pre-line' }}>{tournament.rules}</Text>}
+      </Panel>
+      <Results tournament={tournament} />
+      <Entrants tournament={tournament} />
+    </Page>
+  );
+}
+
+export function TournamentPage() {
+  const query = useRead(`/tournaments/${useRecordId()}`);
+  return <Loaded query={query}>{(tournament) => <Tournament tournament={tournament} />}</Loaded>;
+}

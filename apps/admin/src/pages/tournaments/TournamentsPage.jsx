@@ -1,0 +1,43 @@
+import { useNavigate } from 'react-router';
+import { useList, useStaffMember } from '../../api/hooks.js';
+import { DialogButton } from '../../components/Dialog.jsx';
+import { Page, PageLink, Panel } from '../../components/layout.jsx';
+import { ListRows } from '../../components/Rows.jsx';
+import { useWords } from '../../locales/useWords.js';
+import { TournamentStatus, entrantsOf } from './summary.jsx';
+import { TournamentDialog } from './TournamentDialog.jsx';
+
+export function TournamentsPage() {
+  const { t, date } = useWords();
+  const { isAdmin, venues } = useStaffMember();
+  const navigate = useNavigate();
+  const columns = [
+    { label: 'name', wraps: true, cell: ({ id, name }) => <PageLink to={id}>{name}</PageLink> },
+    { label: 'venue', wraps: true, cell: (row) => row.venueName ?? t('tournaments.national') },
+    {
+      label: 'period',
+      wraps: true,
+      cell: (row) => t('format.range', { from: date(row.startsAt), to: date(row.endsAt) }),
+    },
+    { label: 'entrants', end: true, cell: entrantsOf },
+    { label: 'status', cell: (row) => <TournamentStatus tournament={row} /> },
+  ];
+  const addButton = (
+    <DialogButton
+      dialog={(close) => <TournamentDialog onSaved={({ id }) => navigate(id)} onClose={close} />}
+    >
+      {t('tournaments.add')}
+    </DialogButton>
+  );
+  return (
+    <Page title={t('tournaments.title')} actions={(isAdmin || venues.length > 0) && addButton}>
+      <Panel>
+        <ListRows
+          query={useList('/staff/tournaments')}
+          columns={columns}
+          empty={t('tournaments.none')}
+        />
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,8 @@
+import { Status } from '../../components/layout.jsx';
+
+export const TournamentStatus = ({ tournament: { calledOffAt, status } }) => (
+  <Status of="tournament" value={calledOffAt ? 'called_off' : status} />
+);
+
+export const entrantsOf = ({ entrantCount, maxEntrants }) =>
+  maxEntrants ? `${entrantCount} / ${maxEntrants}` : String(entrantCount);

@@ -1,0 +1,40 @@
+import { Navigate, createBrowserRouter } from 'react-router';
+import { CoursesPage } from './pages/CoursesPage.jsx';
+import { CrashPage } from './pages/CrashPage.jsx';
+import { Entrance } from './pages/Entrance.jsx';
+import { HolidaysPage } from './pages/HolidaysPage.jsx';
+import { RolesPage } from './pages/RolesPage.jsx';
+import { BookingPage } from './pages/bookings/BookingPage.jsx';
+import { TodayPage } from './pages/bookings/TodayPage.jsx';
+import { PaymentsPage } from './pages/payments/PaymentsPage.jsx';
+import { TournamentPage } from './pages/tournaments/TournamentPage.jsx';
+import { TournamentsPage } from './pages/tournaments/TournamentsPage.jsx';
+import { NewVenuePage, VenuePage } from './pages/venues/VenuePage.jsx';
+import { VenuesPage } from './pages/venues/VenuesPage.jsx';
+
+const toToday = <Navigate to="/bookings" replace />;
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: Entrance,
+      errorElement: <CrashPage />,
+      children: [
+        { path: 'bookings', Component: TodayPage },
+        { path: 'bookings/:id', Component: BookingPage },
+        { path: 'venues', Component: VenuesPage },
+        { path: 'venues/new', Component: NewVenuePage },
+        { path: 'venues/:id', Component: VenuePage },
+        { path: 'tournaments', Component: TournamentsPage },
+        { path: 'tournaments/:id', Component: TournamentPage },
+        { path: 'courses', Component: CoursesPage },
+        { path: 'payments', Component: PaymentsPage },
+        { path: 'roles', Component: RolesPage },
+        { path: 'holidays', Component: HolidaysPage },
+        { index: true, element: toToday },
+        { path: '*', element: toToday },
+      ],
+    },
+  ],
+  { basename: '/admin' },
+);
