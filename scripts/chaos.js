@@ -7,11 +7,11 @@ import { buildApp } from '../apps/server/src/app.js';
 import { createClock } from '../apps/server/src/clock.js';
 import { openPostgres } from '../apps/server/src/db/postgres.js';
 import { createGateway } from '../apps/server/src/gateways/local/index.js';
+import { startCluster } from '../apps/server/test/support/cluster.js';
 import { startServe } from '../apps/server/test/support/processes.js';
 import { addUser } from '../apps/server/test/support/server.js';
 import { addVenue } from '../apps/server/test/support/steps.js';
 import { audit } from './chaos/audit.js';
-import { startCluster } from './chaos/cluster.js';
 import { play } from './chaos/players.js';
 
 const KILLS = 20;

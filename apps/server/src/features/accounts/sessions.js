@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
+import { DAY_MS, HOUR_MS } from '@screen-park-golf/domain/time';
 
 const SESSION_IDLE_MS = 90 * DAY_MS;
 
@@ -31,8 +31,8 @@ export async function findSessionUser({ db, clock }, token) {
     where token_hash = ${tokenHash} and last_used_at > ${idleLimit(now)}
   `.execute(db);
   const [user] = rows;
-  // Noted once a minute at most, so that reads do not each become a write.
-  if (user && now - user.lastUsedAt >= MINUTE_MS) {
+  // Noted once an hour at most, so that reads do not each become a write.
+  if (user && now - user.lastUsedAt >= HOUR_MS) {
     await db
       .updateTable('sessions')
       .set({ lastUsedAt: now })

@@ -22,13 +22,17 @@ function clusterOwner() {
     : { uid: process.getuid(), gid: process.getgid() };
 }
 
-/** Starts a PostgreSQL of its own in a temporary folder. Needs `initdb` and `pg_ctl` on the PATH. */
+/** Starts a PostgreSQL of its own in a temporary folder. */
 export async function startCluster() {
-  const folder = await mkdtemp(join(tmpdir(), 'golf-chaos-'));
+  const folder = await mkdtemp(join(tmpdir(), 'golf-cluster-'));
   const owner = clusterOwner();
   await chown(folder, owner.uid, owner.gid);
+  const programs = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
   const run = (command, ...args) =>
-    promisify(execFile)(command, ['--pgdata=data', ...args], { cwd: folder, ...owner });
+    promisify(execFile)(join(programs, command), ['--pgdata=data', ...args], {
+      cwd: folder,
+      ...owner,
+    });
   const port = await freePort();
   const control = (...args) =>
     run('pg_ctl', '--log=log', `--options=-p ${port} -h 127.0.0.1 -k ${folder}`, ...args);

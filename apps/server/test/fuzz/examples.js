@@ -1,0 +1,65 @@
+import { TERMS_VERSION } from '@screen-park-golf/domain/cancellation';
+import { orderIdOf } from '../../src/features/payments/gateway-calls.js';
+import { NINE_PARS, roundBody } from '../support/rounds.js';
+import { START, kst } from '../support/server.js';
+import { slotAt, venueBody } from '../support/steps.js';
+import { tournamentBody } from '../support/tournaments.js';
+
+/** The record that `{id}` means, by the word before it in the path. */
+const recordsOf = (history) => ({
+  venues: history.venue,
+  reservations: history.booking,
+  payments: history.payment,
+  blocks: history.block,
+  courses: history.course,
+  rounds: history.round,
+  tournaments: history.tournament,
+  users: history.rival,
+});
+
+/** A good value for each field name. A route with a new required field needs one here. */
+function valuesOf(history) {
+  const { player, venue, held, payment, result } = history;
+  return {
+    ...venueBody({ closures: [{ date: '2027-01-20', reason: '점검' }], floorNote: '2층' }),
+    ...tournamentBody(history, { rules: '규칙', maxEntrants: 10 }),
+    ...slotAt(venue),
+    ...{ purpose: 'reservation', refId: held.id, amountKRW: held.priceKRW },
+    ...{ termsVersion: TERMS_VERSION, paymentId: payment.id, next: ['decline'], now: START },
+    ...{ accessToken: 'token', email: 'a@example.com', code: '123456', homeVenueId: venue.id },
+    ...{ nickname: player.nickname, q: player.nickname, search: player.nickname },
+    ...{ userId: player.id, role: 'staff', venueIds: [venue.id], roundId: result.id },
+    ...{ holes: 9, pars: NINE_PARS, strokes: NINE_PARS, playedAt: kst('2027-01-04 14:00') },
+    ...{ date: '2027-01-08', from: '2027-01-01', to: '2027-01-31', month: '2027-01' },
+    ...{ before: START, updatedAt: START, reason: '사유', note: '메모', limit: 1 },
+  };
+}
+
+/** Bodies that cannot be put together from field names. */
+const bodiesOf = (history) => ({
+  'put /rounds/{id}': roundBody(history.player, history, { reservationId: history.booking.id }),
+  'put /staff/venues/{id}': venueBody({
+    version: history.venueVersion,
+    bays: history.venue.bays.map(({ id, name }) => ({ id, name })),
+  }),
+  'post /payments/notices': { orderId: orderIdOf(history.payment.id) },
+});
+
+const pick = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
+/**
+ * A request that an operation of the OpenAPI document accepts, made of a history's real records.
+ * @returns {{params: object, query: object, body?: object}} a field with no example is undefined
+ */
+export function exampleFor({ method, path, parameters = [], requestBody }, history) {
+  const record = recordsOf(history)[/(\w+)\/\{id\}/.exec(path)?.[1]];
+  const values = { ...valuesOf(history), id: record?.id };
+  const namesIn = (place) => parameters.filter((one) => one.in === place).map(({ name }) => name);
+  const fields = requestBody?.content['application/json'].schema.properties ?? {};
+  return {
+    params: pick(values, namesIn('path')),
+    query: pick(values, namesIn('query')),
+    body:
+      bodiesOf(history)[`${method} ${path}`] ?? (requestBody && pick(values, Object.keys(fields))),
+  };
+}
