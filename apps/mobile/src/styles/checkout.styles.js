@@ -1,8 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../theme/tokens';
+import { palette, radius, space } from '../theme/tokens';
 
 export const checkoutStyles = StyleSheet.create({
   amount: { marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
   actions: { gap: space.sm },
+  changedPart: {
+    marginTop: space.xs,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: palette.accentTint,
+  },
   demoChoice: { flexGrow: 1 },
 });

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { WithReservation } from '../Reservations/WithReservation';
+import { AwaitedPage } from '../../components/AwaitedPage';
+import { useWatchedReservation } from '../../hooks/useWatchedReservation';
 import { ReservationCheckout } from './ReservationCheckout';
 
 export function CheckoutScreen({ route }) {
   const { t } = useTranslation('checkout');
+  const query = useWatchedReservation(route.params.reservationId);
 
   return (
-    <WithReservation reservationId={route.params.reservationId} title={t('title')}>
+    <AwaitedPage query={query} title={t('title')}>
       {(reservation) => <ReservationCheckout key={reservation.id} reservation={reservation} />}
-    </WithReservation>
+    </AwaitedPage>
   );
 }

@@ -1,9 +1,9 @@
-import { cancellationRefund } from '@screen-park-golf/domain/cancellation';
 import { priceLines } from '@screen-park-golf/domain/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReservationRecap } from '../../components/ReservationRecap';
 import { ROUTES } from '../../constants/routes.constants';
+import { refundWarning } from '../../helpers/refundWarning.helper';
 import { standingOf } from '../../helpers/reservation.helper';
 import {
   isBeingChecked,
@@ -19,8 +19,6 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { CheckoutFrame } from './CheckoutFrame';
 import { RefundTerms } from './RefundTerms';
 import { useRenewal } from './useRenewal';
-
-const WARNINGS = { 50: 'half', 0: 'none' };
 
 /** The change to pay for. The server forgets a lapsed one, but the player may want it again. */
 function useUnpaidChange(reservation) {
@@ -43,11 +41,6 @@ export function ReservationCheckout({ reservation }) {
   const reservationId = reservation.id;
   const booking = change ? withChange(reservation, change) : reservation;
   const oncePaid = { start: booking.start, netPaidKRW: booking.priceKRW };
-  const { percent, refundKRW } = cancellationRefund(oncePaid, now);
-  const warning = WARNINGS[percent] && {
-    title: t(`warning.${WARNINGS[percent]}Title`),
-    message: t(`warning.${WARNINGS[percent]}Message`, { amount: format.won(refundKRW) }),
-  };
 
   const lines = priceLines(booking).map(({ start, durationMin, pricePer30Min, amountKRW }) => ({
     label: format.timeRange(start, durationMin),
@@ -76,7 +69,7 @@ export function ReservationCheckout({ reservation }) {
       summary={<ReservationRecap reservation={booking} />}
       priceLines={lines}
       terms={<RefundTerms {...oncePaid} now={now} />}
-      warning={warning}
+      warning={refundWarning(oncePaid, now, { t, format })}
       renewal={renewal}
       onPaid={showPaid}
       onClosed={() => endFlow(ROUTES.ReservationDetail, { reservationId })}

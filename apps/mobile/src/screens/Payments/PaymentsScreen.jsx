@@ -1,5 +1,67 @@
+import { mdiChevronRight, mdiReceiptTextOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { ROUTES } from '../../constants/routes.constants';
+import { moneyMoves } from '../../helpers/statement.helper';
+import { useFormat } from '../../hooks/useFormat';
+import { usePaymentList } from '../../hooks/usePayments';
+import { useStartBooking } from '../../hooks/useStartBooking';
+import { layoutStyles } from '../../styles/layout.styles';
+import { palette } from '../../theme/tokens';
+import { MoneyMove } from './MoneyMove';
+
+/** A payment with its refunds. That of a reservation opens its statement. */
+function PaymentCard({ payment }) {
+  const { t } = useTranslation('payments');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const hasStatement = payment.purpose === 'reservation';
+  const openStatement = () =>
+    navigation.navigate(ROUTES.Statement, { reservationId: payment.refId });
+
+  return (
+    <Card testID="payment-card" onPress={hasStatement ? openStatement : undefined}>
+      <View style={layoutStyles.row}>
+        <AppText variant="subheading" style={layoutStyles.grow}>
+          {payment.title}
+        </AppText>
+        {hasStatement && <Icon path={mdiChevronRight} color={palette.textMuted} />}
+      </View>
+      {moneyMoves([payment], { t, format }).map((move) => (
+        <MoneyMove key={move.id} move={move} />
+      ))}
+    </Card>
+  );
+}
 
 export function PaymentsScreen() {
-  return <Page title="Payments" />;
+  const { t } = useTranslation('payments');
+  const payments = usePaymentList();
+  const startBooking = useStartBooking();
+
+  return (
+    <Page title={t('list.title')} scroll={false}>
+      <PagedList
+        query={payments}
+        tabIndex={0}
+        renderItem={({ item }) => <PaymentCard payment={item} />}
+        empty={
+          <EmptyView
+            icon={mdiReceiptTextOutline}
+            title={t('list.empty')}
+            message={t('list.emptyHint')}
+            actionLabel={t('list.book')}
+            onAction={() => startBooking()}
+          />
+        }
+      />
+    </Page>
+  );
 }

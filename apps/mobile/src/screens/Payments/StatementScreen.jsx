@@ -1,5 +1,93 @@
+import { mdiFlaskOutline, mdiReceiptTextOutline, mdiShareVariant } from '@mdi/js';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { AmountLine } from '../../components/AmountLine';
+import { AppText } from '../../components/AppText';
+import { AwaitedPage } from '../../components/AwaitedPage';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { EmptyView } from '../../components/EmptyView';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { QueryView } from '../../components/QueryView';
+import { statementOf, statementText } from '../../helpers/statement.helper';
+import { useFormat } from '../../hooks/useFormat';
+import { useRefreshVisible } from '../../hooks/useRefreshVisible';
+import { useServerConfig } from '../../hooks/useServerConfig';
+import { useToast } from '../../hooks/useToast';
+import { useWatchedReservation } from '../../hooks/useWatchedReservation';
+import { shareText } from '../../platform/shareText';
+import { MoneyMove } from './MoneyMove';
 
-export function StatementScreen() {
-  return <Page title="Statement" />;
+const asRow = (row) => <DetailRow key={row.caption} {...row} />;
+
+function Statement({ reservation }) {
+  const { t } = useTranslation('payments');
+  const format = useFormat();
+  const showToast = useToast();
+  const refresh = useRefreshVisible();
+  const config = useServerConfig();
+  const statement = statementOf(reservation, config.data, { t, format });
+
+  if (statement.moves.length === 0) {
+    return (
+      <Page title={statement.title}>
+        <EmptyView icon={mdiReceiptTextOutline} title={t('statement.nothingCharged')} />
+      </Page>
+    );
+  }
+
+  async function share() {
+    const outcome = await shareText(statementText(statement, { t, format }));
+    if (outcome === 'copied') showToast(t('statement.copied'));
+  }
+
+  return (
+    <Page
+      testID="statement"
+      title={statement.title}
+      onRefresh={refresh}
+      footer={
+        <Button
+          testID="statement-share"
+          icon={mdiShareVariant}
+          label={t('statement.share')}
+          onPress={share}
+        />
+      }
+    >
+      {statement.testNote && <Notice icon={mdiFlaskOutline} message={statement.testNote} />}
+      <Card>{statement.booking.map(asRow)}</Card>
+      <Card title={t('statement.moves')}>
+        {statement.moves.map((move) => (
+          <MoneyMove key={move.id} move={move} />
+        ))}
+        <Divider bold />
+        <AmountLine total testID="statement-total" {...statement.total} />
+        {statement.parts.map((part) => (
+          <AmountLine key={part.label} {...part} />
+        ))}
+      </Card>
+      {statement.moves.some(({ amountKRW }) => amountKRW < 0) && (
+        <AppText variant="caption" tone="muted">
+          {t('refundTiming')}
+        </AppText>
+      )}
+      <QueryView query={config} isEmpty={() => statement.seller.length === 0}>
+        {() => <Card title={t('seller.title')}>{statement.seller.map(asRow)}</Card>}
+      </QueryView>
+    </Page>
+  );
+}
+
+export function StatementScreen({ route }) {
+  const { t } = useTranslation('payments');
+  const query = useWatchedReservation(route.params.reservationId);
+
+  return (
+    <AwaitedPage query={query} title={t('statement.title')}>
+      {(reservation) => <Statement reservation={reservation} />}
+    </AwaitedPage>
+  );
 }

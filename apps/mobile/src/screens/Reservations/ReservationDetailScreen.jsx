@@ -1,5 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwaitedPage } from '../../components/AwaitedPage';
 import { Page } from '../../components/Page';
+import { ReservationRecap } from '../../components/ReservationRecap';
+import { standingOf, unpaidHoldOf } from '../../helpers/reservation.helper';
+import { isBeingChecked } from '../../helpers/reservationMoney.helper';
+import { usePaymentAttempt } from '../../hooks/usePaymentAttempt';
+import { useRefreshVisible } from '../../hooks/useRefreshVisible';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useWatchedReservation } from '../../hooks/useWatchedReservation';
+import { OutcomeNotice } from '../Checkout/OutcomeNotice';
+import { DirectionsButton } from '../Directions/DirectionsButton';
+import { CancelDialog } from './CancelDialog';
+import { ChangeOrCancel } from './ChangeOrCancel';
+import { MoneyCard } from './MoneyCard';
+import { StandingNotice } from './StandingNotice';
+import { UnpaidHoldCard } from './UnpaidHoldCard';
 
-export function ReservationDetailScreen() {
-  return <Page title="ReservationDetail" />;
+function ReservationDetail({ reservation, changedKRW }) {
+  const { t } = useTranslation('reservationDetail');
+  const now = useServerNow(1000);
+  const refresh = useRefreshVisible();
+  const attempt = usePaymentAttempt(reservation.id);
+  const [cancelling, setCancelling] = useState(false);
+
+  const standing = standingOf(reservation, now);
+  const confirmed = standing === 'confirmed';
+  const checking = Boolean(attempt) || reservation.payments.some(isBeingChecked);
+  const hold = !checking && unpaidHoldOf(reservation, now);
+
+  return (
+    <Page testID="reservation-detail" title={t('title')} onRefresh={refresh}>
+      {checking ? (
+        <OutcomeNotice stage="checking" />
+      ) : (
+        <StandingNotice
+          reservation={reservation}
+          standing={standing}
+          changedKRW={hold ? NaN : changedKRW}
+        />
+      )}
+      {hold && <UnpaidHoldCard reservation={reservation} hold={hold} />}
+      <ReservationRecap reservation={reservation} />
+      {(confirmed || standing === 'pending_payment') && (
+        <DirectionsButton venueId={reservation.venueId} />
+      )}
+      <MoneyCard reservation={reservation} />
+      {confirmed && !checking && (
+        <ChangeOrCancel reservation={reservation} now={now} onCancel={() => setCancelling(true)} />
+      )}
+      {confirmed && cancelling && (
+        <CancelDialog reservation={reservation} onDismiss={() => setCancelling(false)} />
+      )}
+    </Page>
+  );
+}
+
+export function ReservationDetailScreen({ route }) {
+  const { t } = useTranslation('reservationDetail');
+  const { reservationId, changedKRW } = route.params;
+  const query = useWatchedReservation(reservationId);
+
+  // The key closes the cancel dialog, and returns to the band at the top, when the status changes.
+  return (
+    <AwaitedPage query={query} title={t('title')}>
+      {(reservation) => (
+        <ReservationDetail
+          key={`${reservation.id} ${reservation.status}`}
+          reservation={reservation}
+          changedKRW={Number(changedKRW)}
+        />
+      )}
+    </AwaitedPage>
+  );
 }
