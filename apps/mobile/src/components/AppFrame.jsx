@@ -1,5 +1,5 @@
 import { mdiWifiOff } from '@mdi/js';
-import { useMemo } from 'react';
+import { createContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,11 +13,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ToastHost } from './ToastHost';
 
+/** How far the offline banner pushes the screen down, which keyboard avoidance has to know. */
+export const BannerHeightContext = createContext(0);
+
 /** What surrounds every screen: the status bar, the offline banner in its own room, and toasts. */
 export function AppFrame({ children }) {
   const { t } = useTranslation();
   const online = useOnline();
   const onCharcoal = !useAccount() && online;
+  const [bannerHeight, setBannerHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
 
@@ -25,7 +29,11 @@ export function AppFrame({ children }) {
     <View role="main" style={layoutStyles.fill}>
       <StatusBar style={onCharcoal ? 'light' : 'dark'} />
       {!online && (
-        <View testID="offline-banner" style={[styles.offline, { paddingTop: insets.top }]}>
+        <View
+          testID="offline-banner"
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+          style={[styles.offline, { paddingTop: insets.top }]}
+        >
           <View accessible role="alert" style={styles.offlineLine}>
             <Icon path={mdiWifiOff} size={20} color={palette.waiting} />
             <AppText variant="label" tone="waiting">
@@ -34,7 +42,9 @@ export function AppFrame({ children }) {
           </View>
         </View>
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <BannerHeightContext value={online ? 0 : bannerHeight}>{children}</BannerHeightContext>
+      </SafeAreaInsetsContext>
       <ToastHost />
     </View>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { use, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROUTES } from '../constants/routes.constants';
@@ -8,6 +8,7 @@ import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { layoutStyles } from '../styles/layout.styles';
 import { pageStyles as styles } from '../styles/page.styles';
 import { space } from '../theme/tokens';
+import { BannerHeightContext } from './AppFrame';
 import { PageHeader } from './PageHeader';
 
 /**
@@ -30,6 +31,7 @@ export function Page({
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
+  const bannerHeight = use(BannerHeightContext);
   const pull = usePullToRefresh(onRefresh);
   // The tab bar already clears the home indicator.
   const bottomInset = tab ? 0 : insets.bottom;
@@ -40,7 +42,12 @@ export function Page({
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={bannerHeight}
+      style={styles.page}
+      testID={testID}
+    >
       <PageHeader
         tab={tab}
         title={title}

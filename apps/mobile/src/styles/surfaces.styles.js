@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TARGET, palette, radius, space } from '../theme/tokens';
+import { palette, radius, space } from '../theme/tokens';
 
 export const surfaceStyles = StyleSheet.create({
   card: {
@@ -19,9 +19,9 @@ export const surfaceStyles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  section: { gap: space.sm },
-  sectionHeader: { minHeight: MIN_TARGET },
-  sectionAction: { marginRight: -space.md },
+  section: { gap: space.sm, marginTop: space.sm },
+  // The link's large target must not make its heading taller than the others.
+  sectionAction: { marginRight: -space.md, marginVertical: -space.sm },
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -7,7 +7,6 @@ import { Page } from '../../components/Page';
 import { ROUTES } from '../../constants/routes.constants';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshVisible } from '../../hooks/useRefreshVisible';
-import { useVenueList } from '../../hooks/useVenues';
 import { homeStyles as styles } from '../../styles/home.styles';
 import { NextReservationSection } from '../Reservations/NextReservationSection';
 import { LatestRoundSection } from '../Scorecard/LatestRoundSection';
@@ -19,8 +18,6 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const { nickname } = useAccount();
   const refresh = useRefreshVisible();
-  // Asked for here so that the map, directions and a new round work offline from the first launch.
-  useVenueList();
 
   return (
     <Page
