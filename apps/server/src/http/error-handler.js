@@ -1,6 +1,8 @@
 import { isOutage } from '../db/outage.js';
 import { Refusal, invalid, notFound } from './errors.js';
 
+const BODY_ERROR_PREFIX = 'FST_ERR_CTP_';
+
 const CODES_BY_STATUS = {
   403: 'forbidden',
   404: 'not_found',
@@ -16,9 +18,8 @@ function toRefusal(error) {
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     const code = CODES_BY_STATUS[error.statusCode];
-    return code
-      ? new Refusal(error.statusCode, code, error.message)
-      : invalid('body', error.message);
+    const part = error.code?.startsWith(BODY_ERROR_PREFIX) ? 'body' : 'url';
+    return code ? new Refusal(error.statusCode, code, error.message) : invalid(part, error.message);
   }
   return null;
 }

@@ -55,6 +55,12 @@ describe('safe defaults', () => {
     }
   });
 
+  test('broken JSON and a broken address are told apart', async () => {
+    const json = { 'content-type': 'application/json' };
+    assert.equal(bodyOf(await server.stranger.post('/auth/email', '{', json), 400).field, 'body');
+    assert.equal(bodyOf(await server.stranger.get('/venues/%zz'), 400).field, 'url');
+  });
+
   test('a body over 64 KB is refused', async () => {
     const response = await server.stranger.post('/auth/email', { email: 'a'.repeat(65_536) });
     assertRefused(response, 413, 'too_large');
