@@ -35,22 +35,24 @@ export const test = base.extend({
   },
 
   /** Opens the app as `player` (a new one by default, signed out if null) and returns the player. */
-  openApp: async ({ page, demo }, use) => {
-    await use(async ({ player, path = '', language = 'ko', largeText = false } = {}) => {
-      const session = player === undefined ? await demo.newPlayer() : player;
+  openApp: async ({ page: firstPage, demo }, use) => {
+    await use(
+      async ({ page = firstPage, player, path = '', language = 'ko', largeText = false } = {}) => {
+        const session = player === undefined ? await demo.newPlayer() : player;
 
-      if (largeText) {
-        const devtools = await page.context().newCDPSession(page);
-        await devtools.send('Page.setFontSizes', { fontSizes: { standard: LARGE_ROOT_FONT_PX } });
-      }
-      await page.goto(`${demo.url}/health`);
-      await page.evaluate((items) => Object.assign(localStorage, items), {
-        'session-token': session?.token ?? '',
-        session: storedState({ user: session?.user ?? null }),
-        language: storedState({ language }),
-      });
-      await page.goto(`${demo.url}/app/${path.replace(/^\//, '')}`);
-      return session;
-    });
+        if (largeText) {
+          const devtools = await page.context().newCDPSession(page);
+          await devtools.send('Page.setFontSizes', { fontSizes: { standard: LARGE_ROOT_FONT_PX } });
+        }
+        await page.goto(`${demo.url}/health`);
+        await page.evaluate((items) => Object.assign(localStorage, items), {
+          'session-token': session?.token ?? '',
+          session: storedState({ user: session?.user ?? null }),
+          language: storedState({ language }),
+        });
+        await page.goto(`${demo.url}/app/${path.replace(/^\//, '')}`);
+        return session;
+      },
+    );
   },
 });

@@ -57,12 +57,15 @@ export const controlStyles = StyleSheet.create({
   disabledChip: { borderColor: palette.fill, backgroundColor: palette.fill },
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: palette.hairline,
   },
   stripTab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: MIN_TARGET,
     padding: space.sm,

@@ -6,12 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ROUTES } from '../../constants/routes.constants';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useStartBooking } from '../../hooks/useStartBooking';
-import { useTextScale } from '../../platform/textScale';
 import { homeStyles as styles } from '../../styles/home.styles';
 import { palette } from '../../theme/tokens';
-
-const STACK_ABOVE_SCALE = 1.3;
 
 function Tile({ icon, label, main, stacked, ...props }) {
   return (
@@ -28,7 +26,7 @@ export function HomeTiles() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const startBooking = useStartBooking();
-  const stacked = useTextScale() > STACK_ABOVE_SCALE;
+  const stacked = useLargeText();
 
   return (
     <View style={[styles.tiles, !stacked && styles.tileRow]}>
