@@ -71,6 +71,11 @@ test("staff manage their own venues' tournaments, and national ones are admins'"
     assertRefused(refused, 403, 'forbidden');
   }
   assert.deepEqual(await idsIn(outsider, '/staff/tournaments'), [national.id]);
+
+  await create(staff, { startsAt: kst('2027-01-07 00:00') });
+  await create(staff, { status: 'finished' });
+  const active = await idsIn(staff, '/staff/tournaments?view=active');
+  assert.deepEqual(active.sort(), [own.id, national.id].sort());
 });
 
 test('a tournament that makes no sense is refused with the field named, also as an edit', async () => {

@@ -63,10 +63,15 @@ export function ResultForm({ tournament, entrant }) {
       title={t('staff.form.title')}
       footer={
         <>
+          {missing && (
+            <AppText center variant="label" tone="secondary">
+              {missing}
+            </AppText>
+          )}
           <ActionTrouble />
           <Button
             testID="result-save"
-            label={missing ?? t('staff.form.upload')}
+            label={t('staff.form.upload')}
             disabled={!online || Boolean(missing)}
             onPress={() => setAsking(true)}
           />

@@ -1,4 +1,5 @@
 import { TERMS_VERSION } from '@screen-park-golf/domain/cancellation';
+import { toMs } from '@screen-park-golf/domain/time';
 import { withdrawalRefund } from '@screen-park-golf/domain/tournaments';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -81,7 +82,8 @@ function EntryCheckout({ tournament, onLeave }) {
       terms={
         <AppText testID="refund-terms" variant="caption" tone="secondary">
           {t(refundKRW > 0 ? 'checkout.terms' : 'checkout.lateTerms', {
-            when: format.dateTime(tournament.startsAt),
+            // The last moment before the start, since "12:00 AM" is easily read as noon.
+            when: format.dateTime(toMs(tournament.startsAt) - 1),
             amount: format.won(entry.feeKRW),
           })}
         </AppText>

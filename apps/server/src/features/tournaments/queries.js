@@ -80,12 +80,17 @@ export function listForPlayer(db, userId, { view, ...page }, now) {
   return pageByStart(all.where('tournaments.id', 'in', entered), 'desc', page);
 }
 
-/** The tournaments of a staff member's venues and the national ones, latest first. */
+/**
+ * The tournaments of a staff member's venues and the national ones, latest first. The `active` view
+ * is those that can take results.
+ */
 export function listForStaff(db, user, { view, ...page }, now) {
   const visible = selectTournaments(db, now)
     .$if(user.role !== 'admin', (query) =>
       query.where(sql`(scope = 'national' or venue_id = any(${user.venueIds}))`),
     )
-    .$if(view === 'active', (query) => query.where('status', '<>', sql.lit('finished')));
+    .$if(view === 'active', (query) =>
+      query.where('status', '<>', sql.lit('finished')).where('startsAt', '<=', now),
+    );
   return pageByStart(visible, 'desc', page);
 }
