@@ -66,7 +66,9 @@ test("rankings state the tie rule, and pin the player's row from far down", asyn
 
   expect(await screen.findByTestId('own-rank')).toHaveTextContent('내 순위 412위18홀 +9');
   const rows = screen.getAllByTestId('placing');
-  expect(rows[0]).toHaveTextContent('1위버디왕9홀 31타 · 1월 5일−2');
+  for (const text of ['1위', '버디왕', '9홀 31타 · 1월 5일', '−2']) {
+    expect(within(rows[0]).getByText(text)).toBeOnTheScreen();
+  }
   expect(rows[1]).toHaveTextContent(/탈퇴한 회원/);
   expect(screen.getByText(/마지막 9홀/)).toBeOnTheScreen();
   expect(lastQuery()).toEqual({ scope: 'national', month: '2027-01' });
