@@ -98,8 +98,11 @@ test('the desk blocks and releases a bay, marks a no-show and sees a stuck refun
   page,
   demo,
 }) => {
-  const [venue, player] = [await demo.createVenue(), await demo.newPlayer()];
-  const { code } = await bookByApi(demo, player, venue);
+  const venue = await demo.createVenue({
+    hours: { fri: ['10:00', '02:00'] },
+    rates: [{ dayType: 'weekday', fromTime: '10:00', toTime: '02:00', pricePer30Min: 6000 }],
+  });
+  const { code } = await bookByApi(demo, await demo.newPlayer(), venue);
   await demo.setClock(`${FRIDAY}T14:20:00+09:00`);
   await openAdmin(page, demo, 'bookings');
   await input(page, '매장').selectOption(venue.id);
@@ -110,9 +113,9 @@ test('the desk blocks and releases a bay, marks a no-show and sees a stuck refun
   await button(page, '저장').click();
   await expect(input(page, '시작 시간')).toHaveAccessibleDescription(/다른 예약이 있어요/);
   await expectAccessible(page);
-  await fillIn(page, { '시작 시간': '15:30' });
+  await fillIn(page, { '시작 시간': '0:30' });
   await finishDialog(page);
-  await expect(rowWith(page, '김 선생님')).toContainText('15:30 ~ 16:30');
+  await expect(rowWith(page, '김 선생님')).toContainText('00:30 ~ 01:30');
   await pressAndConfirm(page, '막기 해제');
   await expect(rowWith(page, '김 선생님')).toBeHidden();
 

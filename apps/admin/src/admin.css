@@ -48,3 +48,7 @@ td .mantine-Anchor-root {
   padding-block: 0.625rem;
   font-weight: 600;
 }
+
+.per-hole {
+  word-spacing: 0.3em;
+}

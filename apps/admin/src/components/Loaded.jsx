@@ -6,9 +6,11 @@ const SKELETON_ROWS = [1, 2, 3, 4];
 
 /**
  * A query's loading and error states. A failed refresh is shown above what was read before.
- * @param {{query: object, children: (data: unknown) => React.ReactNode}} props
+ * @param {object} props
+ * @param {(data: unknown) => React.ReactNode} props.children
+ * @param {boolean} [props.quiet] leaves a failed refresh for the page inside to report
  */
-export function Loaded({ query, children }) {
+export function Loaded({ query, quiet, children }) {
   const { t } = useWords();
   if (query.isPending) {
     return (
@@ -21,7 +23,7 @@ export function Loaded({ query, children }) {
   }
   return (
     <>
-      <Failure error={query.error}>
+      <Failure error={quiet && query.data ? null : query.error}>
         <Button variant="default" loading={query.isFetching} onClick={() => query.refetch()}>
           {t('retry')}
         </Button>

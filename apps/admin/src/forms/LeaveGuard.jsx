@@ -6,7 +6,7 @@ import { useWords } from '../locales/useWords.js';
 /** Asks before the page is left while a form on it has unsaved changes. */
 export function LeaveGuard({ form }) {
   const { t } = useWords();
-  const blocker = useBlocker(({ nextLocation }) => form.isDirty() && !nextLocation.state?.settled);
+  const blocker = useBlocker(({ historyAction }) => form.isDirty() && historyAction !== 'REPLACE');
   useBeforeUnload((event) => form.isDirty() && event.preventDefault());
   if (blocker.state !== 'blocked') return null;
   return (
@@ -23,4 +23,4 @@ export function LeaveGuard({ form }) {
 }
 
 /** Options for a `navigate` that the guard lets through: the form's work is saved or moot. */
-export const PAST_THE_GUARD = { replace: true, state: { settled: true } };
+export const PAST_THE_GUARD = { replace: true };

@@ -82,7 +82,11 @@ export function CoursesPage() {
     { label: 'name', wraps: true, cell: (course) => course.name },
     { label: 'holes', cell: (course) => course.holes },
     { label: 'par', cell: (course) => sumOf(course.pars) },
-    { label: 'pars', wraps: true, cell: (course) => course.pars.join(' ') },
+    {
+      label: 'pars',
+      wraps: true,
+      cell: (course) => <span className="per-hole">{course.pars.join(' ')}</span>,
+    },
     ...(isAdmin ? [{ label: 'actions', end: true, cell: editButton }] : []),
   ];
   const addButton = (

@@ -57,7 +57,7 @@ function TopBar({ user }) {
 
 function StaffPages({ user }) {
   return (
-    <Loaded query={useList('/staff/venues')}>
+    <Loaded quiet query={useList('/staff/venues')}>
       {(venues) => <Outlet context={{ ...user, venues, isAdmin: user.role === 'admin' }} />}
     </Loaded>
   );
@@ -70,7 +70,7 @@ function SignedIn() {
     <>
       <TopBar user={account.data} />
       <Container component="main" size="lg" py="lg">
-        <Loaded query={account}>
+        <Loaded quiet query={account}>
           {(user) =>
             SECTIONS_BY_ROLE[user.role] ? (
               <StaffPages user={user} />

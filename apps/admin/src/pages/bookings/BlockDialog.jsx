@@ -1,8 +1,15 @@
 import { NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { BLOCK_MIN } from '@screen-park-golf/domain/pricing';
+import { minutesOf } from '@screen-park-golf/domain/schedule';
 import { date as dateField, fromTime } from '@screen-park-golf/domain/schemas/fields';
 import { blockInput } from '@screen-park-golf/domain/schemas/reservations';
-import { DAY_MINUTES, koreanInstant, parseTimeOfDay, toIso } from '@screen-park-golf/domain/time';
+import {
+  DAY_MINUTES,
+  koreanInstant,
+  parseTimeOfDay,
+  toIso,
+  weekdayOf,
+} from '@screen-park-golf/domain/time';
 import { useRead } from '../../api/hooks.js';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
@@ -11,13 +18,14 @@ import { useWords } from '../../locales/useWords.js';
 
 const DURATIONS = Array.from({ length: DAY_MINUTES / BLOCK_MIN }, (_, i) => (i + 1) * BLOCK_MIN);
 
-const schema = blockInput
-  .omit({ start: true })
-  .extend({ date: dateField, fromTime })
-  .transform(({ date, fromTime: time, ...block }) => ({
-    ...block,
-    start: toIso(koreanInstant(date, parseTimeOfDay(time))),
-  }));
+/** As in the day's list, a time after midnight and before closing belongs to the day that opened. */
+function startOf(hours, date, time) {
+  const minutes = parseTimeOfDay(time);
+  const isSmallHours = minutes + DAY_MINUTES < minutesOf(hours[weekdayOf(date)])?.close;
+  return toIso(koreanInstant(date, isSmallHours ? minutes + DAY_MINUTES : minutes));
+}
+
+const schema = blockInput.omit({ start: true }).extend({ date: dateField, fromTime });
 
 export function BlockDialog({ venueId, date, onClose }) {
   const { t } = useWords();
@@ -26,7 +34,11 @@ export function BlockDialog({ venueId, date, onClose }) {
     schema,
     initialValues: { bayId: '', date, fromTime: '', durationMin: '60', note: '' },
     toInput: (values) => ({ ...values, durationMin: Number(values.durationMin) }),
-    requestFor: (data) => ({ method: 'post', url: '/staff/blocks', data }),
+    requestFor: ({ date: day, fromTime: time, ...block }) => ({
+      method: 'post',
+      url: '/staff/blocks',
+      data: { ...block, start: startOf(venue.data.hours, day, time) },
+    }),
     onSaved: onClose,
     fieldOfError: { slot_taken: 'fromTime', not_bookable: 'fromTime' },
   });

@@ -16,7 +16,7 @@ function Scores({ round }) {
   return round.players.map(({ id, guestName, nickname, strokes, total, toPar }) => (
     <div key={id}>
       <Text fw={600}>{`${guestName ?? player(nickname)} · ${scoreText(total, toPar)}`}</Text>
-      <Text size="sm" c="dimmed">
+      <Text size="sm" c="dimmed" className="per-hole">
         {strokes.map((count) => count ?? '–').join(' ')}
       </Text>
     </div>
