@@ -1,7 +1,7 @@
 import { formatToPar, scoreOf } from '@screen-park-golf/domain/scoring';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useTextScale } from '../platform/textScale';
 import { layoutStyles } from '../styles/layout.styles';
 import { scoreSheetStyles as styles } from '../styles/scoreSheet.styles';
@@ -11,6 +11,7 @@ import { StrokeStepper } from './StrokeStepper';
 
 const STEPPERS_DRAWN_FIRST = 18;
 const STACKED_FROM_SCALE = 1.3;
+const NAME_BESIDE_FROM_WIDTH = 360;
 
 /**
  * Hole entry: running totals over a scrolling list of holes. `players` are `{name, strokes}`, and
@@ -18,6 +19,7 @@ const STACKED_FROM_SCALE = 1.3;
  */
 export function ScoreSheet({ pars, players, onChange, header }) {
   const stacked = useTextScale() > STACKED_FROM_SCALE;
+  const cramped = useWindowDimensions().width < NAME_BESIDE_FROM_WIDTH && players.length > 1;
   const latestOnChange = useRef(onChange);
   useLayoutEffect(() => {
     latestOnChange.current = onChange;
@@ -42,7 +44,13 @@ export function ScoreSheet({ pars, players, onChange, header }) {
           </View>
         }
         renderItem={({ item, index }) => (
-          <HoleRow hole={index} par={item} players={players} stacked={stacked} onChange={change} />
+          <HoleRow
+            hole={index}
+            par={item}
+            players={players}
+            stacked={stacked || cramped}
+            onChange={change}
+          />
         )}
       />
     </>
@@ -51,13 +59,14 @@ export function ScoreSheet({ pars, players, onChange, header }) {
 
 function RunningTotals({ pars, players, stacked }) {
   const { t } = useTranslation('scorecard');
+  const inColumns = !stacked && players.length > 1;
 
   return (
     <View style={[styles.totals, stacked && styles.stackedTotals]}>
       {players.map(({ name, strokes }, player) => {
         const { total, toPar } = scoreOf(strokes, pars);
         return (
-          <View accessible key={player} style={[styles.total, !stacked && styles.totalColumn]}>
+          <View accessible key={player} style={inColumns ? styles.totalColumn : styles.totalLine}>
             <AppText center variant="caption" tone="onInkMuted">
               {name}
             </AppText>
@@ -65,7 +74,7 @@ function RunningTotals({ pars, players, stacked }) {
               {t('strokes', { total })}
             </AppText>
             <AppText center variant="label" tone="onInkMuted">
-              {formatToPar(toPar)}
+              ({formatToPar(toPar)})
             </AppText>
           </View>
         );

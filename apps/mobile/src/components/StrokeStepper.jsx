@@ -23,16 +23,18 @@ export const StrokeStepper = memo(function StrokeStepper(props) {
 
   return (
     <View style={styles.stepper}>
-      {strokes !== null && (
-        <IconAction
-          testID={`clear-${id}`}
-          icon={mdiEraser}
-          size={22}
-          color={palette.textMuted}
-          label={t('sheet.clear', place)}
-          onPress={() => change(null)}
-        />
-      )}
+      <View style={styles.eraser}>
+        {strokes !== null && (
+          <IconAction
+            testID={`clear-${id}`}
+            icon={mdiEraser}
+            size={22}
+            color={palette.textMuted}
+            label={t('sheet.clear', place)}
+            onPress={() => change(null)}
+          />
+        )}
+      </View>
       <IconAction
         testID={`fewer-${id}`}
         icon={mdiMinus}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { palette, radius, space } from '../theme/tokens';
 
 /** At ordinary text size. `HoleGrid` scales them with the text. */
-export const GRID = { labelWidth: 38, minCellWidth: 24, margins: 4 * space.lg + 2 };
+export const GRID = { labelWidth: 38, minCellWidth: 28, margins: 4 * space.lg + 2 };
 
 export const CHART = { height: 120, inset: 8, markRadius: 5 };
 
