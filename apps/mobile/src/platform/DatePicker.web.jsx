@@ -8,7 +8,7 @@ const fieldStyle = {
   borderRadius: radius.control,
   backgroundColor: palette.card,
   color: palette.ink,
-  fontFamily: 'inherit',
+  fontFamily: 'system-ui, sans-serif',
   fontSize: textStyles.subheading.fontSize,
 };
 

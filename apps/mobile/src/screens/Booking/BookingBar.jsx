@@ -24,8 +24,14 @@ function BarText({ strong, ...props }) {
 function Unavailable({ choice, offer, bays, onChoose }) {
   const { t } = useTranslation('booking');
   const format = useFormat();
-  const { reason, suggestions } = offer;
-  const values = { time: format.time(choice.start), duration: format.duration(choice.durationMin) };
+  const { suggestions } = offer;
+  const bay = bayNameOf(bays, choice.bayId);
+  const reason = offer.reason === 'taken' && bay ? 'takenInBay' : offer.reason;
+  const values = {
+    bay,
+    time: format.time(choice.start),
+    duration: format.duration(choice.durationMin),
+  };
 
   return (
     <>

@@ -51,7 +51,7 @@ export function BookingForm({ venue, original, preset }) {
   return (
     <Page
       testID="booking"
-      title={original ? t('changeTitle') : t('titleAt', { venue: venue.name })}
+      title={original ? t('changeTitle') : venue.name}
       steps={{ current: 1, total: 3 }}
       action={
         calendar.data && (

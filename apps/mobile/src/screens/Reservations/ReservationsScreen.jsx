@@ -6,6 +6,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { TabStrip } from '../../components/TabStrip';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useReservationList } from '../../hooks/useReservations';
 import { useStartBooking } from '../../hooks/useStartBooking';
 import { useUpcoming } from '../../hooks/useUpcoming';
@@ -19,6 +20,7 @@ export function ReservationsScreen({ navigation, route }) {
   const { t } = useTranslation('reservations');
   const startBooking = useStartBooking();
   const { query: upcoming, now, reservations, unpaid } = useUpcoming();
+  const largeText = useLargeText();
   const past = useReservationList('past');
   const view = route.params?.view === 'past' ? 'past' : 'upcoming';
 
@@ -35,14 +37,16 @@ export function ReservationsScreen({ navigation, route }) {
       testID="reservations"
       title={t('title')}
       action={
-        <Button
-          compact
-          testID="reservations-book"
-          variant="secondary"
-          icon={mdiPlus}
-          label={t('new')}
-          onPress={startBooking}
-        />
+        !largeText && (
+          <Button
+            compact
+            testID="reservations-book"
+            variant="secondary"
+            icon={mdiPlus}
+            label={t('new')}
+            onPress={startBooking}
+          />
+        )
       }
     >
       <View style={layoutStyles.gutter}>

@@ -1,0 +1,265 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { ROUTES } from '../../../src/constants/routes.constants';
+import { setOnline, storedText } from '../../support/device';
+import { deferred, fakeApi, noAnswer, refusal } from '../../support/fakeApi';
+import {
+  aHold,
+  at,
+  chooseFridayAtTwo,
+  FRIDAY,
+  holdsSent,
+  openBooking,
+  serveBays,
+  tap,
+  tapNamed,
+} from '../../support/fakeBays';
+import { aReservation, NOW } from '../../support/records';
+import { currentRoute, goTo, restartApp } from '../../support/renderApp';
+
+const byId = (testID) => screen.getByTestId(testID);
+const keysSent = () => holdsSent().map(({ headers }) => headers['Idempotency-Key']);
+const releases = () => fakeApi.calls('POST /reservations/:id/release');
+
+const expectCheckoutOf = (reservationId) =>
+  waitFor(() =>
+    expect(currentRoute()).toEqual({ name: ROUTES.Checkout, params: { reservationId } }),
+  );
+
+describe('Continue', () => {
+  test('holds a free bay and opens Checkout, once however often it is tapped', async () => {
+    const bays = serveBays();
+    bays.take(['bay-1'], at('15:00'));
+    await chooseFridayAtTwo();
+
+    const button = byId('booking-continue');
+    expect(button).toHaveTextContent('계속 · 18,000원');
+    await act(async () => [1, 2, 3].forEach(() => fireEvent.press(button)));
+
+    await expectCheckoutOf('hold-1');
+    expect(holdsSent()[0].body).toEqual({
+      bayId: 'bay-2',
+      start: at('14:00'),
+      durationMin: 90,
+      players: 2,
+    });
+    expect(bays.reservations).toHaveLength(1);
+  });
+
+  test('is disabled offline, and the choices are kept', async () => {
+    serveBays();
+    await chooseFridayAtTwo();
+    await setOnline(false);
+
+    expect(screen.getByText('인터넷에 연결되어 있지 않아요')).toBeOnTheScreen();
+    expect(byId('booking-continue')).toBeDisabled();
+    expect(byId('slot-1400')).toBeChecked();
+
+    await setOnline(true);
+    await tap('booking-continue');
+    await expectCheckoutOf('hold-1');
+  });
+
+  test('words a refusal', async () => {
+    serveBays();
+    fakeApi.on('POST /reservations', refusal(409, 'too_many_holds'));
+    await chooseFridayAtTwo();
+    await tap('booking-continue');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/4개까지/);
+    expect(holdsSent()).toHaveLength(1);
+  });
+});
+
+describe('when someone else was faster', () => {
+  test('"any bay" takes the next free one', async () => {
+    const bays = serveBays();
+    await chooseFridayAtTwo();
+    bays.take(['bay-1'], at('14:00'));
+    await tap('booking-continue');
+
+    await expectCheckoutOf('hold-1');
+    expect(holdsSent().map(({ body }) => body.bayId)).toEqual(['bay-1', 'bay-2']);
+  });
+
+  test('the time is marked as taken at once, and the nearest free ones are offered', async () => {
+    const bays = serveBays();
+    await chooseFridayAtTwo();
+    const refreshed = deferred();
+    fakeApi.on('GET /venues/:id/availability', refreshed.promise);
+    bays.take(['bay-1', 'bay-2'], at('14:00'));
+    await tap('booking-continue');
+
+    await waitFor(() => expect(byId('slot-1400')).toHaveTextContent(/마감/));
+    refreshed.resolve(bays.day(FRIDAY));
+    await waitFor(() => expect(byId('slot-1430')).toBeDisabled());
+    expect(byId('duration-90')).toBeChecked();
+
+    const [earlier, later] = screen.getAllByTestId('suggestion');
+    expect(earlier).toHaveTextContent(/12:30/);
+    expect(later).toHaveTextContent(/3:00/);
+    fireEvent.press(later);
+    expect(byId('slot-1500')).toBeChecked();
+    expect(byId('booking-continue')).toBeEnabled();
+  });
+
+  test('a chosen bay is never swapped silently: its neighbour is offered', async () => {
+    const bays = serveBays();
+    await chooseFridayAtTwo();
+    await tap('booking-bay');
+    await tapNamed('radio', '1번 타석');
+    bays.take(['bay-1'], at('14:00'));
+    await tap('booking-continue');
+
+    expect(await screen.findByText('1번 타석 오후 2:00 자리는 마감됐어요')).toBeOnTheScreen();
+    expect(holdsSent()).toHaveLength(1);
+    await tapNamed('button', /오후 2:00\s*2번 타석/);
+    expect(byId('booking-bay')).toHaveTextContent(/2번 타석/);
+  });
+});
+
+describe('when the answer is lost', () => {
+  /** The server holds the bay, but neither that answer nor the list that would show it arrives. */
+  async function loseTheAnswer() {
+    const bays = serveBays();
+    await chooseFridayAtTwo();
+    let storedBeforeSending;
+    fakeApi.on('GET /reservations', noAnswer());
+    fakeApi.once('POST /reservations', async (request) => {
+      storedBeforeSending = await storedText();
+      bays.hold(request);
+      return noAnswer('timeout');
+    });
+    await tap('booking-continue');
+    await screen.findByText(/두 번 예약되지 않아요/);
+    return { bays, storedBeforeSending };
+  }
+
+  test('the saved key resumes the same hold, also after a restart', async () => {
+    const { bays, storedBeforeSending } = await loseTheAnswer();
+    expect(storedBeforeSending).toContain(keysSent()[0]);
+
+    await restartApp();
+    await goTo(ROUTES.Booking, { venueId: 'venue-1', start: at('14:00'), durationMin: 90 });
+    await screen.findByTestId('slot-1400');
+    await tap('booking-continue');
+
+    await expectCheckoutOf('hold-1');
+    expect(keysSent()[1]).toBe(keysSent()[0]);
+    expect(bays.reservations).toHaveLength(1);
+  });
+
+  test('a hold that has lapsed since is made anew', async () => {
+    const { bays } = await loseTheAnswer();
+    bays.reservations[0] = { ...bays.reservations[0], status: 'cancelled' };
+    await tap('booking-continue');
+
+    await expectCheckoutOf('hold-2');
+  });
+});
+
+describe("the player's own hold", () => {
+  async function comeBackFromCheckout() {
+    const bays = serveBays();
+    await chooseFridayAtTwo();
+    await tap('booking-continue');
+    await expectCheckoutOf('hold-1');
+    await tapNamed('button', '뒤로');
+    return bays;
+  }
+
+  test('shows as theirs and is resumed without a second hold', async () => {
+    await comeBackFromCheckout();
+
+    expect(byId('slot-1400')).toHaveTextContent(/내 자리/);
+    expect(byId('booking-continue')).toHaveTextContent('이어서 결제 · 18,000원');
+    await tap('booking-continue');
+    await expectCheckoutOf('hold-1');
+    expect(holdsSent()).toHaveLength(1);
+  });
+
+  test('can be released, which frees the time', async () => {
+    await comeBackFromCheckout();
+    await tapNamed('button', '자리 취소');
+
+    await waitFor(() => expect(screen.queryByTestId('unpaid-hold-1')).toBeNull());
+    expect(byId('slot-1400')).toHaveTextContent(/18,000원/);
+  });
+
+  test('is replaced, after a question, when the player corrects the length', async () => {
+    await comeBackFromCheckout();
+    await tap('duration-120', 'booking-continue', 'hold-replace');
+
+    await expectCheckoutOf('hold-2');
+    expect(releases()[0].params.id).toBe('hold-1');
+    expect(holdsSent()[1].body).toMatchObject({ bayId: 'bay-1', durationMin: 120 });
+  });
+
+  test('can be kept beside a second one', async () => {
+    await comeBackFromCheckout();
+    await tap('slot-1430', 'booking-continue', 'hold-keep-both');
+
+    await expectCheckoutOf('hold-2');
+    expect(releases()).toHaveLength(0);
+    expect(holdsSent()[1].body.bayId).toBe('bay-2');
+  });
+
+  test('is neither released nor replaced while its payment is being checked', async () => {
+    const payments = [{ id: 'payment-1', status: 'pending', captureStartedAt: NOW, refunds: [] }];
+    serveBays({ reservations: [aHold({ payments })] });
+    await openBooking({ start: at('17:00') });
+
+    const card = within(await screen.findByTestId('unpaid-reservation-1'));
+    expect(card.getByRole('button')).toHaveTextContent('결제 확인 중');
+    await screen.findByTestId('slot-1700');
+    await tap('booking-continue');
+    await expectCheckoutOf('hold-1');
+    expect(releases()).toHaveLength(0);
+  });
+});
+
+describe('changing a reservation', () => {
+  async function openChange(overrides) {
+    serveBays({ reservations: [aReservation({ bayId: 'bay-2', players: 3, ...overrides })] });
+    await openBooking({ changeOf: 'reservation-1' });
+  }
+
+  test('opens on its own values, and shows the difference of each change', async () => {
+    await openChange();
+
+    expect(await screen.findByTestId('slot-1400')).toBeChecked();
+    expect(byId('booking-bay')).toHaveTextContent(/2번 타석/);
+    expect(byId('booking-continue')).toBeDisabled();
+    await tap('duration-120');
+    expect(screen.getByText('6,000원 추가 결제')).toBeOnTheScreen();
+    await tap('duration-60');
+    expect(screen.getByText('6,000원 환불')).toBeOnTheScreen();
+  });
+
+  test('may move onto its own time, and goes to the review with no request', async () => {
+    await openChange();
+    await tap('slot-1430');
+    expect(screen.getByText('추가 요금 없음')).toBeOnTheScreen();
+    await tap('booking-continue');
+
+    expect(currentRoute()).toEqual({
+      name: ROUTES.ChangeReview,
+      params: {
+        reservationId: 'reservation-1',
+        bayId: 'bay-2',
+        start: at('14:30'),
+        durationMin: 90,
+        players: 3,
+      },
+    });
+    expect(holdsSent()).toHaveLength(0);
+  });
+
+  test.each([
+    ['under two hours ahead', { start: at('11:30', '2027-01-06') }],
+    ['once cancelled', { status: 'cancelled', cancelReason: 'player' }],
+  ])('is refused %s', async (_, overrides) => {
+    await openChange(overrides);
+
+    expect(await screen.findByText('이 예약은 변경할 수 없어요')).toBeOnTheScreen();
+  });
+});
