@@ -1,12 +1,28 @@
 import { isUpcoming } from '@screen-park-golf/domain/booking';
-import { MINUTE_MS } from '@screen-park-golf/domain/time';
-import { useEffect } from 'react';
+import { toMs } from '@screen-park-golf/domain/time';
+import { useEffect, useReducer } from 'react';
 import { pagedItems } from '../helpers/paging.helper';
 import { unpaidHoldOf } from '../helpers/reservation.helper';
+import { serverNow } from '../services/serverClock';
 import { useRefreshBookings, useReservationList } from './useReservations';
 import { useServerNow } from './useServerNow';
 
-const SECOND_MS = 1000;
+/** The server's time, read each minute and at the moment when the next unpaid hold lapses. */
+function useNowThroughHolds(reservations) {
+  const [, wake] = useReducer((count) => count + 1, 0);
+  useServerNow();
+  const now = serverNow();
+
+  const holds = reservations.map((reservation) => unpaidHoldOf(reservation, now)).filter(Boolean);
+  const waitMs = Math.min(...holds.map(({ heldUntil }) => toMs(heldUntil))) - now;
+  useEffect(() => {
+    if (waitMs === Infinity) return;
+    const timer = setTimeout(wake, waitMs);
+    return () => clearTimeout(timer);
+  });
+
+  return now;
+}
 
 /**
  * The player's upcoming reservations as they stand now. One that lapses or ends leaves the list by
@@ -17,10 +33,7 @@ export function useUpcoming() {
   const query = useReservationList('upcoming');
   const refreshBookings = useRefreshBookings();
   const listed = pagedItems(query.data);
-  const countingDown = listed.some(
-    (item) => item.status === 'pending_payment' || item.pendingChange,
-  );
-  const now = useServerNow(countingDown ? SECOND_MS : MINUTE_MS);
+  const now = useNowThroughHolds(listed);
 
   const reservations = listed.filter((reservation) => isUpcoming(reservation, now));
   const someEnded = reservations.length < listed.length;

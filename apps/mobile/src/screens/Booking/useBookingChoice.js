@@ -10,11 +10,11 @@ export const PLAYER_COUNTS = Array.from({ length: MAX_PLAYERS }, (_, index) => i
 const FIRST_BOOKING = { durationMin: DURATIONS_MIN[0], players: 2 };
 
 /** What is usable of the values that the screen was opened with, which a link may have mangled. */
-function usableChoice(venue, { date, start, durationMin, players, bayId }) {
-  const startMs = toMs(start) || null;
+function usableChoice({ date, start, durationMin, players, bayId }) {
+  
   return {
-    date: startMs ? listedDateOf(venue, startMs) : date,
-    start: startMs,
+    date,
+start: toMs(start) || null,
     durationMin: DURATIONS_MIN.find((offered) => offered === durationMin),
     players: PLAYER_COUNTS.find((offered) => offered === players),
     bayId,
@@ -28,14 +28,15 @@ function usableChoice(venue, { date, start, durationMin, players, bayId }) {
  *   calendar: object, availability: object}} the last two are queries
  */
 export function useBookingChoice(venue, preset, now) {
-  const [picked, setPicked] = useState(() => usableChoice(venue, preset));
+  const [picked, setPicked] = useState(() => usableChoice(preset));
   const usual = useLastReservation() ?? FIRST_BOOKING;
   const calendar = useBookingCalendar(venue.id);
 
   const days = calendar.data?.days ?? [];
   const durationMin = picked.durationMin ?? usual.durationMin;
-  const onSale = days.some((day) => day.date === picked.date);
-  const date = onSale ? picked.date : (firstFreeDate(days, durationMin) ?? days[0]?.date);
+  const pickedDate = picked.start ? listedDateOf(venue, picked.start) : picked.date;
+const onSale = days.some((day) => day.date === pickedDate);
+  const date = onSale ? pickedDate : (firstFreeDate(days, durationMin) ?? days[0]?.date);
   const choice = {
     date,
     start: onSale ? picked.start : null,
@@ -45,7 +46,7 @@ export function useBookingChoice(venue, preset, now) {
   };
 
   // Until the calendar says which day to open, the likeliest one loads beside it.
-  const availability = useDayAvailability(venue.id, date ?? picked.date ?? koreanDate(now));
+  const availability = useDayAvailability(venue.id, date ?? pickedDate ?? koreanDate(now));
   const choose = (changes) => setPicked({ ...choice, ...changes });
   return { choice, choose, calendar, availability };
 }

@@ -65,7 +65,7 @@ export function ReservationsScreen({ navigation, route }) {
         testID="reservation-list"
         query={view === 'past' ? past : upcoming}
         items={view === 'past' ? undefined : upcomingRows}
-        extraData={now}
+
         renderItem={({ item }) =>
           item.unpaid ? (
             <UnpaidHoldCard reservation={item.unpaid} now={now} />

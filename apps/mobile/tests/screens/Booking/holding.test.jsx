@@ -112,7 +112,9 @@ describe('when someone else was faster', () => {
 
     expect(await screen.findByText('1번 타석 오후 2:00 자리는 마감됐어요')).toBeOnTheScreen();
     expect(holdsSent()).toHaveLength(1);
-    await tapNamed('button', /오후 2:00\s*2번 타석/);
+    const sameTime = screen.getAllByTestId('suggestion')[1];
+    expect(sameTime).toHaveTextContent('오후 2:002번 타석');
+    fireEvent.press(sameTime);
     expect(byId('booking-bay')).toHaveTextContent(/2번 타석/);
   });
 });
