@@ -170,6 +170,27 @@ test('the address is copied, and Book leads to Booking', async ({
   await expect(page).toHaveURL(new RegExp(`/venues/${id}/book`));
 });
 
+test('a booking has Directions on its confirmation, its detail and Home', async ({
+  page,
+  demo,
+  openApp,
+}) => {
+  const venue = await demo.createVenue({ name: 'A&dlng=1 #2, B/C' });
+  const player = await demo.newPlayer();
+  const { id } = await demo.bookAndPay(player, venue);
+  const drive = 'https://map.kakao.com/link/to/A%26dlng%3D1%20%232%20B%20C,36.3504,127.3845';
+  const directions = page.getByTestId('directions-go').filter({ visible: true });
+
+  await openApp({ player });
+  await directions.click();
+  expect(await urlOpenedBy(page.getByTestId('map-app-kakao'))).toBe(drive);
+
+  for (const path of [`reservations/${id}/confirmed`, `reservations/${id}`]) {
+    await openApp({ player, path });
+    expect(await urlOpenedBy(directions), path).toBe(drive);
+  }
+});
+
 for (const language of ['ko', 'en']) {
   test(`each screen is whole at 200% text in ${language}`, async ({ page, openApp }) => {
     await openApp({ path: 'map', language, largeText: true });
