@@ -1,4 +1,3 @@
-import { toIso } from '@screen-park-golf/domain/time';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { sendWithSavedKey } from '../services/requestKeys';
@@ -33,7 +32,7 @@ function useReservationEdit(action, reservationId, send) {
 export const useChangeReservation = (reservationId) =>
   useReservationEdit('change', reservationId, (change, key) => {
     const { bayId, start, durationMin, players, differenceKRW } = change;
-    const slot = { bayId, start: toIso(start), durationMin, players };
+    const slot = { bayId, start, durationMin, players };
     return changeReservation(reservationId, { ...slot, expectedDifferenceKRW: differenceKRW }, key);
   });
 

@@ -10,6 +10,6 @@ function refetchInterval({ state }) {
   return moneyTotals(payments).refundingKRW > 0 && REFUNDING_POLL_MS;
 }
 
-/** `useReservation` that keeps asking while any of its money is on the way, in either direction. */
+/** `useReservation` that asks at each visit, and keeps asking while any money is on the way. */
 export const useWatchedReservation = (reservationId) =>
-  useReservation(reservationId, { refetchInterval });
+  useReservation(reservationId, { refetchInterval, staleTime: 0 });

@@ -16,6 +16,7 @@ import { useEndFlow } from '../../hooks/useEndFlow';
 import { useFormat } from '../../hooks/useFormat';
 import { useStoreReservation } from '../../hooks/useReservations';
 import { useServerNow } from '../../hooks/useServerNow';
+import { AnotherBayButton } from '../Booking/AnotherBayButton';
 import { CheckoutFrame } from './CheckoutFrame';
 import { RefundTerms } from './RefundTerms';
 import { useRenewal } from './useRenewal';
@@ -60,6 +61,7 @@ export function ReservationCheckout({ reservation }) {
   return (
     <CheckoutFrame
       title={t(change ? 'changeTitle' : 'title')}
+      steps={{ current: 2, total: 3 }}
       purpose="reservation"
       refId={reservationId}
       amountKRW={change?.differenceKRW ?? reservation.priceKRW}
@@ -73,6 +75,8 @@ export function ReservationCheckout({ reservation }) {
       renewal={renewal}
       onPaid={showPaid}
       onClosed={() => endFlow(ROUTES.ReservationDetail, { reservationId })}
-    />
+    >
+      {!change && <AnotherBayButton reservation={reservation} />}
+    </CheckoutFrame>
   );
 }

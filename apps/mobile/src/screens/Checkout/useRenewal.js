@@ -1,4 +1,3 @@
-import { toIso } from '@screen-park-golf/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../constants/routes.constants';
@@ -28,7 +27,7 @@ export function useRenewal(reservation, change) {
   const chooseAnother = () =>
     navigation.popTo(ROUTES.Booking, {
       venueId: reservation.venueId,
-      start: toIso(slot.start),
+      start: slot.start,
       durationMin: slot.durationMin,
       players: slot.players,
       ...(change && { changeOf: reservation.id }),

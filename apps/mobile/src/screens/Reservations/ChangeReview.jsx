@@ -93,6 +93,7 @@ export function ChangeReview({ reservation, wanted }) {
       key={change.error && change.submittedAt}
       testID="change-review"
       title={t('review.title')}
+      steps={{ current: 2, total: 3 }}
       footer={<Button {...nextStep()} />}
     >
       {error && <Notice testID="change-error" tone="bad" message={errorText(error)} />}

@@ -1,18 +1,53 @@
+import { startOptions } from '@screen-park-golf/domain/slots';
+import { toMs } from '@screen-park-golf/domain/time';
 import { useTranslation } from 'react-i18next';
 import { AwaitedPage } from '../../components/AwaitedPage';
+import { listedDateOf } from '../../helpers/bookingTimes.helper';
+import { useDayAvailability } from '../../hooks/useAvailability';
 import { useReservation } from '../../hooks/useReservations';
-import { useSlotQuote } from '../../hooks/useSlotQuote';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useVenue } from '../../hooks/useVenues';
 import { ChangeReview } from './ChangeReview';
+
+/** A slot with its `bayName` and, if it is for sale, its `priceKRW` at today's rates. */
+function priced(slot, availability, now) {
+  const options = startOptions(availability, { durationMin: slot.durationMin, now });
+  return {
+    ...slot,
+    bayName: availability.bays.find(({ id }) => id === slot.bayId)?.name,
+    priceKRW: options.find(({ start }) => start === toMs(slot.start))?.priceKRW,
+  };
+}
+
+/** Reads the price from the day that the booking screen has already loaded. */
+function PricedChange({ title, reservation, venue, slot }) {
+  const now = useServerNow();
+  const day = useDayAvailability(venue.id, listedDateOf(venue, slot.start));
+
+  return (
+    <AwaitedPage query={day} title={title}>
+      {(availability) => (
+        <ChangeReview reservation={reservation} wanted={priced(slot, availability, now)} />
+      )}
+    </AwaitedPage>
+  );
+}
 
 export function ChangeReviewScreen({ route }) {
   const { t } = useTranslation('reservationDetail');
-  const { reservationId, ...slot } = route.params;
+  const { reservationId, ...choice } = route.params;
   const current = useReservation(reservationId);
-  const quote = useSlotQuote(current.data?.venueId, slot);
+  const venueQuery = useVenue(current.data?.venueId);
+  const title = t('review.title');
 
   return (
-    <AwaitedPage query={current.data ? quote : current} title={t('review.title')}>
-      {(wanted) => <ChangeReview reservation={current.data} wanted={wanted} />}
+    <AwaitedPage query={current.data ? venueQuery : current} title={title}>
+      {(venue) => {
+        // As on the server, whatever is left out stays as it is.
+        const { bayId, start, durationMin, players } = { ...current.data, ...choice };
+        const slot = { bayId, start, durationMin, players };
+        return <PricedChange title={title} reservation={current.data} venue={venue} slot={slot} />;
+      }}
     </AwaitedPage>
   );
 }

@@ -1,32 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitedPage } from '../../components/AwaitedPage';
+import { BookingCode } from '../../components/BookingCode';
 import { Page } from '../../components/Page';
 import { ReservationRecap } from '../../components/ReservationRecap';
 import { standingOf, unpaidHoldOf } from '../../helpers/reservation.helper';
-import { isBeingChecked } from '../../helpers/reservationMoney.helper';
-import { usePaymentAttempt } from '../../hooks/usePaymentAttempt';
+import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useRefreshVisible } from '../../hooks/useRefreshVisible';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useWatchedReservation } from '../../hooks/useWatchedReservation';
+import { BookAgainButton } from '../Booking/BookAgainButton';
+import { ShareWithGroupButton } from '../Booking/ShareWithGroupButton';
+import { UnpaidHoldCard } from '../Booking/UnpaidHoldCard';
 import { OutcomeNotice } from '../Checkout/OutcomeNotice';
 import { DirectionsButton } from '../Directions/DirectionsButton';
 import { CancelDialog } from './CancelDialog';
 import { ChangeOrCancel } from './ChangeOrCancel';
 import { MoneyCard } from './MoneyCard';
 import { StandingNotice } from './StandingNotice';
-import { UnpaidHoldCard } from './UnpaidHoldCard';
 
 function ReservationDetail({ reservation, changedKRW }) {
   const { t } = useTranslation('reservationDetail');
   const now = useServerNow(1000);
   const refresh = useRefreshVisible();
-  const attempt = usePaymentAttempt(reservation.id);
+  const checking = useIsBeingPaid(reservation);
   const [cancelling, setCancelling] = useState(false);
 
   const standing = standingOf(reservation, now);
   const confirmed = standing === 'confirmed';
-  const checking = Boolean(attempt) || reservation.payments.some(isBeingChecked);
   const hold = !checking && unpaidHoldOf(reservation, now);
 
   return (
@@ -40,7 +41,8 @@ function ReservationDetail({ reservation, changedKRW }) {
           changedKRW={hold ? NaN : changedKRW}
         />
       )}
-      {hold && <UnpaidHoldCard reservation={reservation} hold={hold} />}
+      {hold && <UnpaidHoldCard reservation={reservation} now={now} />}
+      {confirmed && <BookingCode code={reservation.code} />}
       <ReservationRecap reservation={reservation} />
       {(confirmed || standing === 'pending_payment') && (
         <DirectionsButton venueId={reservation.venueId} />
@@ -49,6 +51,8 @@ function ReservationDetail({ reservation, changedKRW }) {
       {confirmed && !checking && (
         <ChangeOrCancel reservation={reservation} now={now} onCancel={() => setCancelling(true)} />
       )}
+      {confirmed && <ShareWithGroupButton reservation={reservation} />}
+      {!hold && !checking && <BookAgainButton reservation={reservation} />}
       {confirmed && cancelling && (
         <CancelDialog reservation={reservation} onDismiss={() => setCancelling(false)} />
       )}

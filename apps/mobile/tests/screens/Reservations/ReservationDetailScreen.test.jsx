@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { ROUTES } from '../../../src/constants/routes.constants';
+import reservationWords from '../../../src/locales/ko/reservations.json';
+import { setOnline } from '../../support/device';
+import { fakeApi, noAnswer, refusal } from '../../support/fakeApi';
+import { aPaidReservation, aPayment, aRefund, anUnpaidHold } from '../../support/fakeTill';
+import { renderApp } from '../../support/renderApp';
+
+const CANCEL = 'POST /reservations/:id/cancel';
+const QUOTE = 'GET /reservations/:id/cancellation';
+const HALF = { refundKRW: 9000, percent: 50 };
+
+const cancelled = (refund, overrides) =>
+  aPaidReservation({
+    status: 'cancelled',
+    cancelReason: 'player',
+    payments: [aPayment({ refunds: [aRefund(refund)] })],
+    ...overrides,
+  });
+
+async function openDetail(reservation = aPaidReservation()) {
+  fakeApi.on('GET /reservations/:id', reservation);
+  await renderApp({ route: ROUTES.ReservationDetail, params: { reservationId: reservation.id } });
+  await screen.findByTestId('reservation-detail');
+}
+
+async function confirmCancel() {
+  await waitFor(() => expect(screen.getByTestId('dialog-confirm')).toBeEnabled());
+  fireEvent.press(screen.getByTestId('dialog-confirm'));
+}
+
+/** From this request on, the server shows the reservation as cancelled. */
+const cancelsAnswering = (answer) => () => {
+  fakeApi.on('GET /reservations/:id', cancelled());
+  return answer;
+};
+
+const standingSays = (words) =>
+  waitFor(() => expect(screen.getByTestId('reservation-standing')).toHaveTextContent(words));
+
+describe('cancelling', () => {
+  beforeEach(async () => {
+    fakeApi.on(QUOTE, HALF);
+    await openDetail();
+  });
+
+  test('shows the refund first, and sends that amount with a key', async () => {
+    fakeApi.on(CANCEL, cancelsAnswering(cancelled()));
+    fireEvent.press(screen.getByTestId('reservation-cancel'));
+    await screen.findByText('돌려받는 금액 (50%)');
+    await confirmCancel();
+
+    await standingSays(/예약 취소모두 9,000원을 환불했어요/);
+    const [{ body, headers }] = fakeApi.calls(CANCEL);
+    expect(body).toEqual({ expectedRefundKRW: 9000 });
+    expect(headers['Idempotency-Key']).toEqual(expect.any(String));
+  });
+
+  test('asks again when the refund has shrunk since it was shown', async () => {
+    fakeApi.once(QUOTE, { refundKRW: 18000, percent: 100 });
+    fakeApi.on(CANCEL, cancelsAnswering(cancelled()));
+    fakeApi.once(CANCEL, refusal(409, 'amount_changed', { refundKRW: 9000 }));
+    fireEvent.press(screen.getByTestId('reservation-cancel'));
+    await confirmCancel();
+
+    await screen.findByText(/금액이 바뀌어 진행하지 않았어요/);
+    await screen.findByText('돌려받는 금액 (50%)');
+    await confirmCancel();
+    await standingSays(/9,000원을 환불했어요/);
+    expect(fakeApi.calls(CANCEL).map(({ body }) => body.expectedRefundKRW)).toEqual([18000, 9000]);
+  });
+
+  test('cannot go ahead once nothing would be refunded', async () => {
+    fakeApi.on(QUOTE, { refundKRW: 0, percent: 0 });
+    fireEvent.press(screen.getByTestId('reservation-cancel'));
+
+    await screen.findByText(/매장에 전화해 주세요/);
+    expect(screen.getByTestId('dialog-confirm')).toBeDisabled();
+  });
+
+  test('with every answer lost, keeps one key and finds out by itself', async () => {
+    fakeApi.on(CANCEL, cancelsAnswering(noAnswer()));
+    fireEvent.press(screen.getByTestId('reservation-cancel'));
+    await confirmCancel();
+
+    await standingSays(/9,000원을 환불했어요/);
+    const keys = fakeApi.calls(CANCEL).map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys).toEqual([keys[0], keys[0]]);
+  });
+
+  test('offline, Change and Cancel are disabled', async () => {
+    await setOnline(false);
+
+    expect(screen.getByTestId('reservation-change')).toBeDisabled();
+    expect(screen.getByTestId('reservation-cancel')).toBeDisabled();
+  });
+});
+
+test('under two hours, a note and a call replace Change and Cancel', async () => {
+  Linking.openURL.mockResolvedValue();
+  await openDetail(aPaidReservation({ start: '2027-01-06T02:30:00.000Z' }));
+  fireEvent.press(await screen.findByTestId('reservation-call'));
+
+  expect(screen.queryByTestId(/reservation-(change|cancel)/)).toBeNull();
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:020000001');
+});
+
+test('the venue’s cancellation gives its reason, and a refund on its way is not called done', async () => {
+  const byVenue = { cancelReason: 'venue', cancelNote: '정전' };
+  await openDetail(cancelled({ amountKRW: 18000, status: 'pending' }, byVenue));
+
+  await standingSays(/매장에서 취소취소 사유: 정전\s18,000원을 환불하고 있어요/);
+});
+
+test('an unpaid hold is released, never cancelled', async () => {
+  const released = anUnpaidHold({ status: 'cancelled', cancelReason: 'player' });
+  fakeApi.on('POST /reservations/:id/release', released);
+  await openDetail(anUnpaidHold());
+  fireEvent.press(screen.getByText(reservationWords.hold.release));
+
+  await standingSays(/결제된 돈은 없어요/);
+  expect(fakeApi.calls(CANCEL)).toEqual([]);
+});
+
+test('while a payment is being checked, the hold can be neither paid nor released', async () => {
+  await openDetail(anUnpaidHold({ payments: [aPayment({ status: 'pending', chargedKRW: 0 })] }));
+
+  expect(screen.getByText('결제를 확인하고 있어요')).toBeOnTheScreen();
+  expect(screen.queryByTestId('unpaid-reservation-1')).toBeNull();
+});
