@@ -10,7 +10,7 @@ import { explainedBy } from './problem.js';
 import { readSettings } from './settings.js';
 
 // For a request to arrive in full, so that a slow sender cannot keep a connection forever.
-const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 
 /**
  * The production server, not yet listening.

@@ -24,9 +24,13 @@ function toRefusal(error) {
   return null;
 }
 
+/** @param {string} service what the server depends on, as the subject of a sentence */
+export const unavailable = (service) =>
+  new Refusal(503, 'unavailable', `${service} is not answering. Try again shortly.`);
+
 const faultOf = (error) =>
   isOutage(error)
-    ? new Refusal(503, 'unavailable', 'The database is not answering. Try again shortly.')
+    ? unavailable('The database')
     : new Refusal(500, 'internal_error', 'Something went wrong on our side.');
 
 /** Gives every failure the one error shape, and keeps the inside of unexpected ones in the log. */

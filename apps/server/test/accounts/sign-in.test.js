@@ -174,6 +174,13 @@ describe('e-mail', () => {
     bodyOf(await enter('patient@example.com', code));
   });
 
+  test('does not count against a mailbox the mails that failed', async () => {
+    server.smtp.trouble = 'refuse';
+    await times(5, () => ask('retrying@example.com'));
+    server.smtp.trouble = null;
+    bodyOf(await ask('retrying@example.com'), 202);
+  });
+
   test('answers 503 when the mail server hangs', async () => {
     const { SMTP_URL: url, MAIL_FROM: from } = server.smtp.env;
     const impatient = await server.addApp({}, { mail: { url, from, timeoutMs: 50 } });

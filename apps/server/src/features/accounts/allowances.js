@@ -40,17 +40,23 @@ export const spendAllowance = (db, { email, network }, now) =>
     for (const rule of MAILBOX_RULES) await spend(trx, email, rule, now);
   });
 
-/** For a mailbox whose owner has just used a code: those codes were wanted. */
-export async function restoreAllowance(db, email) {
-  // One rule at a time, so that this cannot deadlock with `spendAllowance`.
+/** One rule at a time, so that this cannot deadlock with `spendAllowance`. */
+async function setMailboxCounts(db, email, used) {
   for (const { rule } of MAILBOX_RULES) {
     await db
-      .deleteFrom('codeAllowances')
+      .updateTable('codeAllowances')
+      .set({ used })
       .where('subjectHash', '=', hashOf(email))
       .where('rule', '=', rule)
       .execute();
   }
 }
+
+/** For a mailbox whose owner has just used a code: those codes were wanted. */
+export const restoreAllowance = (db, email) => setMailboxCounts(db, email, 0);
+
+/** For a mail that failed: retrying through an outage must not lock its reader out. */
+export const uncountCode = (db, email) => setMailboxCounts(db, email, sql`greatest(used - 1, 0)`);
 
 export const forgetOldAllowances = ({ db, clock }) =>
   sql`

@@ -1,5 +1,6 @@
+import { unavailable } from '../../http/error-handler.js';
 import { Refusal } from '../../http/errors.js';
-import { restoreAllowance, spendAllowance } from './allowances.js';
+import { restoreAllowance, spendAllowance, uncountCode } from './allowances.js';
 import { CODE_MINUTES, newCode, redeemCode, saveCode } from './email-codes.js';
 import { startSession } from './sessions.js';
 import { forgetUnlink } from './unlinks.js';
@@ -26,11 +27,11 @@ function assertOffered(client, method) {
   if (!client) throw new Refusal(503, 'sign_in_off', `${method} sign-in is not set up here.`);
 }
 
-/** A `catch` handler that logs another service's failure and answers 503. */
-const outageOf = (log, service) => (err) => {
+/** Logs another service's failure, and answers 503. */
+function reportOutage(log, service, err) {
   log.error({ err }, `${service} failed`);
-  throw new Refusal(503, 'unavailable', `${service} is not answering. Try again shortly.`);
-};
+  throw unavailable(service);
+}
 
 const openSession = ({ db, clock }, authId) =>
   db.transaction().execute(async (trx) => {
@@ -42,7 +43,7 @@ const openSession = ({ db, clock }, authId) =>
 export async function signInWithKakao(ctx, accessToken) {
   const { db, kakao, log } = ctx;
   assertOffered(kakao, 'Kakao');
-  const kakaoId = await kakao.identify(accessToken).catch(outageOf(log, 'Kakao'));
+  const kakaoId = await kakao.identify(accessToken).catch((err) => reportOutage(log, 'Kakao', err));
   if (!kakaoId) throw new Refusal(401, 'invalid_kakao_token', 'Kakao did not accept this login.');
   await forgetUnlink(db, kakaoId);
   return openSession(ctx, kakaoAuthId(kakaoId));
@@ -56,7 +57,10 @@ export async function sendCode({ db, clock, mailer, log }, asker) {
   assertOffered(mailer, 'E-mail');
   await spendAllowance(db, asker, clock.now());
   const code = newCode();
-  await mailer.send(codeMessage(asker.email, code)).catch(outageOf(log, 'The mail server'));
+  await mailer.send(codeMessage(asker.email, code)).catch(async (err) => {
+    await uncountCode(db, asker.email);
+    reportOutage(log, 'The mail server', err);
+  });
   // Saved last, so that a mail that failed does not spoil the code before it.
   await saveCode(db, asker.email, code, clock.now());
   return code;
