@@ -68,7 +68,7 @@ test('a new venue is booked in the app, and its cancelled booking is refunded in
   await input(page, '매장').selectOption(venue.id);
   await expect(input(page, '날짜')).toHaveValue('2027-01-06');
   await fillIn(page, { 날짜: FRIDAY });
-  await expect(rowWith(page, user.nickname)).toContainText(/14:00 ~ 15:30.*예약 확정18,000원/);
+  await expect(rowWith(page, user.nickname)).toContainText(/14:00~15:30.*예약 확정18,000원/);
   await expectAccessible(page);
   await rowWith(page, user.nickname).getByRole('link').click();
   await button(page, '예약 취소').click();
@@ -115,7 +115,7 @@ test('the desk blocks and releases a bay, marks a no-show and sees a stuck refun
   await expectAccessible(page);
   await fillIn(page, { '시작 시간': '0:30' });
   await finishDialog(page);
-  await expect(rowWith(page, '김 선생님')).toContainText('00:30 ~ 01:30');
+  await expect(rowWith(page, '김 선생님')).toContainText('00:30~01:30');
   await pressAndConfirm(page, '막기 해제');
   await expect(rowWith(page, '김 선생님')).toBeHidden();
 

@@ -15,7 +15,7 @@ export function useWords() {
   // A bare date parses as UTC midnight, which is the same date in Korea.
   const date = (when) => t('format.date', { when: new Date(when), formatParams: { when: DAY } });
   const hours = ({ start, durationMin }) =>
-    t('format.range', { from: koreanTime(start), to: koreanTime(addMinutes(start, durationMin)) });
+    t('format.times', { from: koreanTime(start), to: koreanTime(addMinutes(start, durationMin)) });
 
   return {
     t,

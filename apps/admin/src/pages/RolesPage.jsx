@@ -52,7 +52,7 @@ export function RolesPage() {
 
   const columns = [
     { label: 'nickname', wraps: true, cell: (user) => user.nickname },
-    { label: 'email', wraps: true, cell: (user) => user.email ?? t('roles.kakao') },
+    { label: 'email', cell: (user) => user.email ?? t('roles.kakao') },
     { label: 'role', cell: (user) => t(`roles.names.${user.role}`) },
     {
       label: 'venueIds',

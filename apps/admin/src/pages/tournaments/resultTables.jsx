@@ -1,4 +1,4 @@
-import { Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { formatToPar } from '@screen-park-golf/domain/scoring';
 import { useList } from '../../api/hooks.js';
 import { ConfirmButton } from '../../components/Dialog.jsx';
@@ -14,12 +14,12 @@ const obstacleOf = (round) => round.mismatch ?? (round.complete ? null : 'incomp
 function Scores({ round }) {
   const { player } = useWords();
   return round.players.map(({ id, guestName, nickname, strokes, total, toPar }) => (
-    <div key={id}>
+    <Box key={id} miw={200}>
       <Text fw={600}>{`${guestName ?? player(nickname)} · ${scoreText(total, toPar)}`}</Text>
       <Text size="sm" c="dimmed" className="per-hole">
         {strokes.map((count) => count ?? '–').join(' ')}
       </Text>
-    </div>
+    </Box>
   ));
 }
 
@@ -69,8 +69,11 @@ export function Results({ tournament }) {
   };
   const columns = [
     { label: 'scores', wraps: true, cell: (round) => <Scores round={round} /> },
-    { label: 'when', wraps: true, cell: (round) => dateTime(round.playedAt) },
-    { label: 'venue', wraps: true, cell: (round) => round.venueName },
+    {
+      label: 'when',
+      wraps: true,
+      cell: (round) => `${dateTime(round.playedAt)} · ${round.venueName}`,
+    },
     { label: 'status', cell: (round) => <Verdict round={round} /> },
     ...(tournament.status === 'finished' ? [] : [review]),
   ];
