@@ -1,58 +1,58 @@
 import { mdiCalendarRemoveOutline } from '@mdi/js';
-import { statusAt } from '@screen-park-golf/domain/booking';
+import { useNavigation } from '@react-navigation/native';
 import { isChangeable } from '@screen-park-golf/domain/cancellation';
 import { useTranslation } from 'react-i18next';
+import { AwaitedPage } from '../../components/AwaitedPage';
 import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
-import { QueryView } from '../../components/QueryView';
 import { useReservation } from '../../hooks/useReservations';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useVenue } from '../../hooks/useVenues';
 import { BookingForm } from './BookingForm';
-import { TimesSkeleton } from './TimesSkeleton';
 
-/** Books a bay at `venueId` or, with `changeOf`, picks new values for that reservation. */
-export function BookingScreen({ navigation, route }) {
+function ChangeForm({ venue, reservationId }) {
   const { t } = useTranslation('booking');
-  const { venueId, changeOf, ...preset } = route.params;
-  const venue = useVenue(venueId);
-  const original = useReservation(changeOf);
+  const navigation = useNavigation();
+  const query = useReservation(reservationId);
   const now = useServerNow();
-  const title = t(changeOf ? 'changeTitle' : 'title');
-
-  const awaited = [venue, changeOf && original].find((query) => query && !query.data);
-  if (awaited) {
-    return (
-      <Page title={title}>
-        <QueryView query={awaited} skeleton={<TimesSkeleton />} />
-      </Page>
-    );
-  }
-
-  if (
-    changeOf &&
-    !(statusAt(original.data, now) === 'confirmed' && isChangeable(original.data, now))
-  ) {
-    return (
-      <Page title={title}>
-        <EmptyView
-          icon={mdiCalendarRemoveOutline}
-          title={t('change.closed')}
-          message={t('change.closedHint')}
-          actionLabel={t('change.backToReservation')}
-          onAction={() => navigation.goBack()}
-        />
-      </Page>
-    );
-  }
 
   return (
-    <BookingForm
-      // Opened again with other values, the form starts from them.
-      key={JSON.stringify(route.params)}
-      venue={venue.data}
-      original={original.data}
-      preset={original.data ?? preset}
-    />
+    <AwaitedPage query={query} title={t('changeTitle')}>
+      {(original) =>
+        original.status === 'confirmed' && isChangeable(original, now) ? (
+          <BookingForm venue={venue} original={original} preset={original} />
+        ) : (
+          <Page title={t('changeTitle')}>
+            <EmptyView
+              icon={mdiCalendarRemoveOutline}
+              title={t('change.closed')}
+              message={t('change.closedHint')}
+              actionLabel={t('change.backToReservation')}
+              onAction={() => navigation.goBack()}
+            />
+          </Page>
+        )
+      }
+    </AwaitedPage>
+  );
+}
+
+/** Books a bay at `venueId` or, with `changeOf`, picks new values for that reservation. */
+export function BookingScreen({ route }) {
+  const { t } = useTranslation('booking');
+  const { venueId, changeOf, ...preset } = route.params;
+  const query = useVenue(venueId);
+
+  // The key starts the form afresh when the screen is opened again with other values.
+  return (
+    <AwaitedPage key={JSON.stringify(route.params)} query={query} title={t('title')}>
+      {(venue) =>
+        changeOf ? (
+          <ChangeForm venue={venue} reservationId={changeOf} />
+        ) : (
+          <BookingForm venue={venue} preset={preset} />
+        )
+      }
+    </AwaitedPage>
   );
 }

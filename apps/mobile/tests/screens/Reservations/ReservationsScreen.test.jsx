@@ -1,3 +1,4 @@
+import { toIso, toMs } from '@screen-park-golf/domain/time';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
@@ -97,8 +98,8 @@ describe('Home', () => {
     await setOnline(false);
     expect(screen.getByRole('button', { name: '결제 · 18,000원' })).toBeDisabled();
 
-    await act(async () => fakeApi.setNow(hold.heldUntil));
-    expect(screen.queryByTestId('unpaid-reservation-1')).toBeNull();
+    await act(async () => fakeApi.setNow(toIso(toMs(hold.heldUntil) - 200)));
+    await waitFor(() => expect(screen.queryByTestId('unpaid-reservation-1')).toBeNull());
   });
 
   test('an unpaid change shows its difference, and dropping it keeps the booking', async () => {
