@@ -62,22 +62,25 @@ function DayCell({ day, isToday, mark, selected, onPick, onLayout }) {
   );
 }
 
-/** Every bookable date with its mark. The chosen one is kept in the middle. */
+/** Every bookable date with its mark. One chosen from elsewhere is scrolled into view. */
 export function DateStrip({ venue, days, today, choice, onPick }) {
   const { t } = useTranslation('booking');
   const strip = useRef(null);
   const [stripWidth, setStripWidth] = useState(0);
-  const [centres, setCentres] = useState({});
-  const centre = centres[choice.date];
+  const scrolledBy = useRef(0);
+  const [frames, setFrames] = useState({});
+  const { x, width } = frames[choice.date] ?? {};
 
   useEffect(() => {
-    if (!centre || !stripWidth) return;
-    strip.current.scrollTo({ x: Math.max(0, centre - stripWidth / 2), animated: false });
-  }, [centre, stripWidth]);
+    if (!width || !stripWidth) return;
+    // A day that was tapped stays under the finger, so that a second tap cannot pick another.
+    const inView = x + width > scrolledBy.current && x < scrolledBy.current + stripWidth;
+    if (!inView) strip.current.scrollTo({ x: x - (stripWidth - width) / 2, animated: false });
+  }, [x, width, stripWidth]);
 
-  function measure(date, { x, width }) {
+  function measure(date, frame) {
     // A browser measures a covered screen as empty.
-    if (width > 0) setCentres((known) => ({ ...known, [date]: x + width / 2 }));
+    if (frame.width > 0) setFrames((known) => ({ ...known, [date]: frame }));
   }
 
   return (
@@ -87,6 +90,8 @@ export function DateStrip({ venue, days, today, choice, onPick }) {
       role="radiogroup"
       aria-label={t('date')}
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (scrolledBy.current = nativeEvent.contentOffset.x)}
       style={styles.edgeToEdge}
       contentContainerStyle={styles.chipRow}
       onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
