@@ -50,15 +50,20 @@ async function runOn(cluster, db) {
 
   const tally = { bookings: [], payments: [], unanswered: 0, unavailable: 0, paidAgain: 0 };
   const havoc = new AbortController();
-  await Promise.all([
-    wreakHavoc(cluster, servers).then(() => havoc.abort()),
-    ...players.map((player) =>
-      play({ servers, venues, tally, signal: havoc.signal }, player.token),
-    ),
-  ]);
+  const playing = Promise.allSettled(
+    players.map(({ token }) => play({ servers, venues, tally, signal: havoc.signal }, token)),
+  );
+  await wreakHavoc(cluster, servers);
+  havoc.abort();
+  const surprises = (await playing).filter(({ status }) => status === 'rejected');
+  for (const { reason } of surprises) console.error(reason);
   await Promise.all(servers.map((server) => server.stop()));
   await sweepAnHourOn(db);
-  return { tally, faults: await audit(db, tally) };
+  const faults = {
+    'Unexpected answers, such as a 500': surprises.length,
+    ...(await audit(db, tally)),
+  };
+  return { tally, faults };
 }
 
 const cluster = await startCluster();
@@ -81,5 +86,5 @@ try {
   process.exitCode = 1;
 }
 await cluster.remove();
-// Players and servers are still running if one of them failed.
+// Players and servers are still running if the run itself failed.
 process.exit();

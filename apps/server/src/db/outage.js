@@ -7,4 +7,6 @@ const OUTAGE_MESSAGE = /^Connection terminated|when trying to connect$|is not qu
 
 /** Whether an error says that the database is out of reach for now, and not that a query is wrong. */
 export const isOutage = (error) =>
-  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+  error instanceof AggregateError
+    ? error.errors.every(isOutage)
+    : OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
