@@ -9,7 +9,7 @@ import { closeAttempt } from './usePaymentAttempt';
 import { useToast } from './useToast';
 
 const isShowing = (route, screen) =>
-  route.name === screen.name &&
+  route.name === screen?.name &&
   Object.entries(screen.params).every(([name, value]) => route.params?.[name] === value);
 
 /**
@@ -24,13 +24,13 @@ export function usePaymentRecovery() {
 
   const tellOutcomes = useEffectEvent(() => {
     const route = navigator.getCurrentRoute();
-    const untold = Object.values(savedAttempts()).find(
+    const untold = Object.values(savedAttempts()).filter(
       ({ outcome, screen }) => outcome && !isShowing(route, screen),
     );
-    if (!untold) return;
-    const { title, money } = outcomeWords(untold.outcome, { t, format });
-    showToast(`${title}. ${money}`);
-    closeAttempt(untold.order.refId);
+    if (untold.length === 0) return;
+    untold.forEach(({ order }) => closeAttempt(order.refId));
+    const words = untold.map(({ outcome }) => outcomeWords(outcome, { t, format }));
+    showToast(words.map(({ title, money }) => `${title}. ${money}`).join('\n'));
   });
 
   useEffect(() => {

@@ -49,13 +49,17 @@ async function waitToAskAgain(run, tries) {
   await whileLive(run, new Promise((resolve) => (run.timer = setTimeout(resolve, pauseMs))));
 }
 
-/** No money can move without this answer, so here alone it is safe to give up. */
+/**
+ * No money can move without this answer, so a new attempt may give up on it. A resumed one may not:
+ * it could have had the answer before the restart.
+ */
 async function placeOrder(run) {
   for (let tries = 1; ; tries += 1) {
     try {
       return await whileLive(run, createPayment(run.attempt.order, run.attempt.key));
     } catch (error) {
-      if (!error.outcomeUnknown || tries === ORDER_TRIES) throw error;
+      const refused = !error.outcomeUnknown && error.code !== 'rate_limited';
+      if (refused || (run.isNew && tries === ORDER_TRIES)) throw error;
     }
     await waitToAskAgain(run, tries);
   }
@@ -77,13 +81,13 @@ async function confirmUntilKnown(run) {
 
 async function findOutcome(run) {
   if (run.attempt.capture) return confirmUntilKnown(run);
-  if (!(await record(run))) return unpaid('not_saved');
+  if (run.isNew && !(await record(run))) return unpaid('not_saved');
 
   let capture;
   try {
     const { id, checkout } = await placeOrder(run);
     capture = { paymentId: id, proof: await whileLive(run, collectProof(checkout)) };
-  } catch ({ code, details, outcomeUnknown }) {
+  } catch ({ code = 'gateway_error', details, outcomeUnknown }) {
     return outcomeUnknown ? unpaid('unreachable') : unpaid(code, { dueKRW: details?.amountKRW });
   }
   if (!capture.proof) return unpaid('cancelled');
@@ -93,11 +97,11 @@ async function findOutcome(run) {
   return confirmUntilKnown(run);
 }
 
-function carryOut(attempt) {
+function carryOut(attempt, { isNew = false } = {}) {
   const { refId } = attempt.order;
   if (runs.has(refId)) return runs.get(refId).outcome;
 
-  const run = { attempt, token: sessionToken() };
+  const run = { attempt, isNew, token: sessionToken() };
   runs.set(refId, run);
   run.outcome = findOutcome(run).then((outcome) => {
     record(run, { outcome });
@@ -120,7 +124,8 @@ export function startPayment(purpose, refId, amountKRW, context = {}) {
   if (earlier && !earlier.outcome) return carryOut(earlier);
 
   const { termsVersion = TERMS_VERSION, screen } = context;
-  return carryOut({ key: newUuid(), order: { purpose, refId, amountKRW, termsVersion }, screen });
+  const order = { purpose, refId, amountKRW, termsVersion };
+  return carryOut({ key: newUuid(), order, screen }, { isNew: true });
 }
 
 /** Picks up the player's unresolved attempts. Returns a function that puts all attempts down. */

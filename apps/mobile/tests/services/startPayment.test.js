@@ -144,6 +144,20 @@ test('gives up on an order that is never answered, having confirmed nothing', as
   expect(fakeApi.calls(CONFIRM)).toEqual([]);
 });
 
+test('a resumed attempt never gives up, since it may have charged before the restart', async () => {
+  stallWrite('"capture"', { stored: false });
+  pay();
+  await aMinute();
+  await kill();
+
+  fakeApi.on('POST /payments', noAnswer());
+  await launch();
+  await aMinute();
+
+  expect(attempt()).toMatchObject({ unsure: true });
+  expect(attempt().outcome).toBeUndefined();
+});
+
 test('is cancelled when the player leaves the gateway’s screen', async () => {
   collectProof.mockResolvedValue(null);
 

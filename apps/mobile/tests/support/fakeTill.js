@@ -96,6 +96,8 @@ export function openTill() {
 
   return {
     charges: () => payments().flatMap(({ chargedKRW }) => chargedKRW || []),
+    /** The payments that bought what they were for. */
+    kept: () => payments().filter(({ chargedKRW, failureReason }) => chargedKRW && !failureReason),
     keys: () => fakeApi.calls('POST /payments').map(({ headers }) => headers['Idempotency-Key']),
     /** The next capture leaves its payment with these fields. */
     nextCapture: (fields) => captures.push(fields),

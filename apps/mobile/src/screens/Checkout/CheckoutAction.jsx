@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useOnline } from '../../hooks/useOnline';
 
 /** The one next step of each stage. While the outcome is unknown there is no way to pay again. */
-export function CheckoutAction({ stage, dueKRW, terms, renewal, onPay, onLeave }) {
+export function CheckoutAction({ stage, dueKRW, terms, isTest, renewal, onPay, onLeave }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const online = useOnline();
@@ -55,6 +55,11 @@ export function CheckoutAction({ stage, dueKRW, terms, renewal, onPay, onLeave }
         disabled={!online}
         onPress={onPay}
       />
+      {isTest && (
+        <AppText testID="checkout-test-notice" variant="caption" tone="accent" center>
+          {t('test.notice')}
+        </AppText>
+      )}
     </>
   );
 }

@@ -5,12 +5,13 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useDemoOutcome } from '../../hooks/useDemoOutcome';
+import { useServerConfig } from '../../hooks/useServerConfig';
 import { useTextScale } from '../../platform/textScale';
 import { checkoutStyles as styles } from '../../styles/checkout.styles';
 import { CheckoutAction } from './CheckoutAction';
+import { DemoOutcomePicker } from './DemoOutcomePicker';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PriceCard } from './PriceCard';
-import { TestPaymentNotice } from './TestPaymentNotice';
 
 const PAYABLE_STAGES = ['ready', 'retry', 'paying'];
 
@@ -50,6 +51,7 @@ export function CheckoutFrame({
 }) {
   const checkout = useCheckout(order);
   const demoOutcome = useDemoOutcome();
+  const { data: config } = useServerConfig();
   const scrollRef = useRef(null);
   const { height } = useWindowDimensions();
   const hasBottomBar = height / useTextScale() >= MIN_HEIGHT_FOR_BOTTOM_BAR;
@@ -67,6 +69,7 @@ export function CheckoutFrame({
       stage={stage}
       dueKRW={dueKRW}
       terms={terms}
+      isTest={config?.testPayments}
       renewal={renewal}
       onPay={() => demoOutcome.payAsChosen(checkout.pay)}
       onLeave={order.closed ? order.onClosed : undefined}
@@ -86,7 +89,9 @@ export function CheckoutFrame({
       {payable && warning && <Notice testID="checkout-warning" tone="waiting" {...warning} />}
       {summary}
       {payable && <PriceCard lines={priceLines} totalKRW={dueKRW} />}
-      {payable && <TestPaymentNotice demoOutcome={demoOutcome} disabled={stage === 'paying'} />}
+      {payable && config?.demo && (
+        <DemoOutcomePicker demoOutcome={demoOutcome} disabled={stage === 'paying'} />
+      )}
       {payable && stage !== 'paying' && children}
       {!hasBottomBar && <View style={styles.actions}>{action}</View>}
     </Page>

@@ -47,10 +47,10 @@ function ReservationDetail({ reservation, changedKRW }) {
       {(confirmed || standing === 'pending_payment') && (
         <DirectionsButton venueId={reservation.venueId} />
       )}
-      <MoneyCard reservation={reservation} />
       {confirmed && !checking && (
         <ChangeOrCancel reservation={reservation} now={now} onCancel={() => setCancelling(true)} />
       )}
+      <MoneyCard reservation={reservation} />
       {confirmed && <ShareWithGroupButton reservation={reservation} />}
       {!hold && !checking && <BookAgainButton reservation={reservation} />}
       {confirmed && cancelling && (
