@@ -1,8 +1,3 @@
-html {
-  /* Keeps a focused field clear of a form's sticky save bar. */
-  scroll-padding-bottom: 8rem;
-}
-
 body {
   background: var(--page);
   word-break: keep-all;
@@ -51,4 +46,9 @@ td .mantine-Anchor-root {
 
 .per-hole {
   word-spacing: 0.3em;
+}
+
+/* Keeps a focused field clear of its form's sticky save bar. */
+fieldset :is(input, select, button, [data-list-error]) {
+  scroll-margin-bottom: 8rem;
 }

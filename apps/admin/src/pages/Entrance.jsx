@@ -1,4 +1,4 @@
-import { Alert, Button, Container, Group, Image, Text } from '@mantine/core';
+import { Alert, Button, Container, Group, Image, Stack, Text } from '@mantine/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { NavLink, Outlet, ScrollRestoration } from 'react-router';
@@ -70,17 +70,19 @@ function SignedIn() {
     <>
       <TopBar user={account.data} />
       <Container component="main" size="lg" py="lg">
-        <Loaded quiet query={account}>
-          {(user) =>
-            SECTIONS_BY_ROLE[user.role] ? (
-              <StaffPages user={user} />
-            ) : (
-              <Alert color="waiting" title={t('signIn.notStaff')}>
-                <Text>{t('signIn.askForRole', { email: user.email })}</Text>
-              </Alert>
-            )
-          }
-        </Loaded>
+        <Stack>
+          <Loaded quiet query={account}>
+            {(user) =>
+              SECTIONS_BY_ROLE[user.role] ? (
+                <StaffPages user={user} />
+              ) : (
+                <Alert color="waiting" title={t('signIn.notStaff')}>
+                  <Text>{t('signIn.askForRole', { email: user.email })}</Text>
+                </Alert>
+              )
+            }
+          </Loaded>
+        </Stack>
       </Container>
       <ScrollRestoration />
     </>

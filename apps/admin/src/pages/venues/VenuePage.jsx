@@ -145,5 +145,9 @@ function VenueEditor({ venue }) {
 export function VenuePage() {
   // Never from the cache: the form takes its values once.
   const query = useRead(`/staff/venues/${useRecordId()}`, undefined, { gcTime: 0 });
-  return <Loaded query={query}>{(venue) => <VenueEditor key={venue.id} venue={venue} />}</Loaded>;
+  return (
+    <Loaded quiet query={query}>
+      {(venue) => <VenueEditor key={venue.id} venue={venue} />}
+    </Loaded>
+  );
 }
