@@ -34,9 +34,9 @@ export async function up(db) {
       name text not null,
       status text not null default 'open' check (status in ('open', 'maintenance')),
       position integer not null,
-      archived boolean not null default false
+      archived boolean not null default false,
+      unique (venue_id, id)
     );
-    create index on bays (venue_id);
 
     create table rates (
       id uuid primary key default gen_random_uuid(),

@@ -30,6 +30,7 @@ export async function up(db) {
           and refund_ordered_krw <= charged_krw)
     );
     create index on payments (ref_id);
+    create index on payments (venue_id);
     create index on payments (user_id, seq);
     create index payments_unsettled on payments (hold_expires_at) where status = 'pending';
 

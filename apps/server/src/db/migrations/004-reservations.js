@@ -13,7 +13,7 @@ export async function up(db) {
         default lpad((nextval('booking_numbers') * 738219 % 1000000)::text, 6, '0'),
       user_id uuid not null references users,
       venue_id uuid not null,
-      bay_id uuid not null references bays,
+      bay_id uuid not null,
       start_at timestamptz not null,
       duration_min integer not null check (duration_min > 0),
       players integer not null check (players between 1 and 4),
@@ -30,6 +30,7 @@ export async function up(db) {
       cancelled_by uuid references users,
       cancelled_at timestamptz,
       created_at timestamptz not null,
+      foreign key (venue_id, bay_id) references bays (venue_id, id),
       check ((status = 'pending_payment') = (held_until is not null)),
       check ((status = 'cancelled') = (cancel_reason is not null))
     );
@@ -47,11 +48,11 @@ export async function up(db) {
       seq bigint generated always as identity,
       reservation_id uuid not null references reservations,
       venue_id uuid not null,
-      from_bay_id uuid not null references bays,
+      from_bay_id uuid not null,
       from_start_at timestamptz not null,
       from_duration_min integer not null,
       from_players integer not null,
-      bay_id uuid not null references bays,
+      bay_id uuid not null,
       start_at timestamptz not null,
       duration_min integer not null,
       players integer not null,
@@ -62,9 +63,12 @@ export async function up(db) {
       hold_expires_at timestamptz,
       held_until timestamptz,
       created_at timestamptz not null,
+      foreign key (venue_id, bay_id) references bays (venue_id, id),
+      foreign key (venue_id, from_bay_id) references bays (venue_id, id),
       check ((status = 'pending') = (held_until is not null))
     );
     create index on reservation_changes (reservation_id, seq);
+    create index on reservation_changes (venue_id);
     create unique index one_pending_change on reservation_changes (reservation_id)
       where status = 'pending';
     create index changes_held on reservation_changes (venue_id, held_until) where status = 'pending';
@@ -72,12 +76,13 @@ export async function up(db) {
     create table blocks (
       id uuid primary key default gen_random_uuid(),
       venue_id uuid not null,
-      bay_id uuid not null references bays,
+      bay_id uuid not null,
       start_at timestamptz not null,
       duration_min integer not null check (duration_min between 1 and 1440),
       note text,
       created_by uuid references users,
-      created_at timestamptz not null
+      created_at timestamptz not null,
+      foreign key (venue_id, bay_id) references bays (venue_id, id)
     );
     create index on blocks (venue_id, start_at);
 

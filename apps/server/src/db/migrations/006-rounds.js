@@ -31,6 +31,7 @@ export async function up(db) {
       unique (id, venue_id, course_id, played_at, holes, complete, verified)
     );
     create index on rounds (course_id);
+    create index on rounds (venue_id);
     create index on rounds (reservation_id) where reservation_id is not null;
     create index on rounds (tournament_id) where tournament_id is not null;
 
