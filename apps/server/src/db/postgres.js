@@ -3,6 +3,7 @@ import { COLUMN_PARSERS, kyselyOver } from './kysely.js';
 
 const MAX_PREPARED_STATEMENTS = 500;
 const CONNECT_TIMEOUT_MS = 5000;
+const ABANDONED_TRANSACTION_MS = 15_000;
 
 const statementNames = new Map();
 
@@ -25,6 +26,9 @@ export function openPostgres(url, { poolSize = 10 } = {}) {
     Client: PreparingClient,
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A machine that dies mid-transaction would otherwise keep its venue locked for hours.
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    keepAlive: true,
     max: poolSize,
     types: { getTypeParser: (type) => COLUMN_PARSERS[type] ?? pg.types.getTypeParser(type) },
   });
