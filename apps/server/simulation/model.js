@@ -72,8 +72,8 @@ export class Model {
     const holds = this.reservations.filter(
       (other) => other.owner === owner && this.statusOf(other) === 'pending_payment',
     );
-    if (holds.length >= 4) return { refusal: 'too_many_holds' };
-    return this.isTaken(slot) ? { refusal: 'slot_taken' } : { priceKRW };
+    if (this.isTaken(slot)) return { refusal: 'slot_taken' };
+    return holds.length >= 4 ? { refusal: 'too_many_holds' } : { priceKRW };
   }
 
   /** @returns {{refusal: string} | {differenceKRW: number}} */

@@ -36,15 +36,25 @@ function coverage(rates, dayType) {
 export const dayTypeOn = (venue, date) =>
   venue.holidayRates && venue.holidays[date] ? 'weekend' : dayTypeOfWeekday(weekdayOf(date));
 
+// A calendar prices a month of days from the same rates, which are never edited in place.
+const pricesByRates = new WeakMap();
+
+function pricesByHalfHour(rates) {
+  if (!pricesByRates.has(rates)) {
+    const pricesOf = (dayType) =>
+      coverage(rates, dayType).map(([rate]) => rate?.pricePer30Min ?? null);
+    pricesByRates.set(rates, { weekday: pricesOf('weekday'), weekend: pricesOf('weekend') });
+  }
+  return pricesByRates.get(rates);
+}
+
 /**
  * The price of each block of an opening day, from its open to its close.
  * @returns {(number | null)[]} null where no rate covers the block, which is then not for sale
  */
 export function blockPricesOn(venue, date) {
-  const covering = coverage(venue.rates, dayTypeOn(venue, date));
-  return halfHoursOf(venue.hours[weekdayOf(date)]).map(
-    (halfHour) => covering[halfHour][0]?.pricePer30Min ?? null,
-  );
+  const prices = pricesByHalfHour(venue.rates)[dayTypeOn(venue, date)];
+  return halfHoursOf(venue.hours[weekdayOf(date)]).map((halfHour) => prices[halfHour]);
 }
 
 /**

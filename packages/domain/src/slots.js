@@ -93,10 +93,10 @@ export function availabilityOf(plan, bays, taken) {
   }));
   const firstStart = blocks[0]?.start;
   for (const { bayId, start, end } of taken) {
-    const bayIndex = bays.findIndex((bay) => bay.id === bayId);
-    if (bayIndex < 0) continue;
     const from = Math.max(0, Math.floor((start - firstStart) / BLOCK_MS));
     const to = Math.min(blocks.length, Math.ceil((end - firstStart) / BLOCK_MS));
+    const bayIndex = from < to ? bays.findIndex((bay) => bay.id === bayId) : -1;
+    if (bayIndex < 0) continue;
     for (let index = from; index < to; index += 1) blocks[index].free[bayIndex] = false;
   }
   const dayLength = plan.slots.length;

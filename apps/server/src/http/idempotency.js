@@ -1,39 +1,60 @@
 import { hash } from 'node:crypto';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { DAY_MS } from '@screen-park-golf/domain/time';
-import { unauthorized, unprocessable } from './errors.js';
+import { Refusal, unauthorized, unprocessable } from './errors.js';
 
 /** The `headers` schema of a route that uses `writeOnce`. */
 export const idempotencyHeaders = z.looseObject({
   'idempotency-key': z.string().min(1).max(200).optional(),
 });
 
-const oldestKept = (clock) => new Date(clock.now() - DAY_MS);
+const oldestKept = (now) => new Date(now - DAY_MS);
 
 /** Makes one user's writes take turns. Always the first lock of a transaction. */
 export async function lockUser(trx, userId) {
-  await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(unauthorized);
+  const { rows } =
+    await sql`select from users where id = ${userId} and deleted_at is null for no key update`.execute(
+      trx,
+    );
+  if (rows.length === 0) throw unauthorized();
 }
 
-function remember(db, record, result) {
-  const values = { ...record, result: JSON.stringify(result) };
-  return db
-    .insertInto('idempotencyKeys')
-    .values(values)
-    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet(values))
-    .execute();
+const keyReused = () =>
+  unprocessable('idempotency_key_reused', 'This key was used for another request.');
+
+/** Stores a key with its result, or refuses if the key is already in use. */
+async function remember(trx, { userId, key, fingerprint, now }, result) {
+  const { numAffectedRows } = await sql`
+    insert into idempotency_keys as old (user_id, key, fingerprint, result, created_at)
+    values (${userId}, ${key}, ${fingerprint}, ${JSON.stringify(result)}, ${now})
+    on conflict (user_id, key) do update
+    set (fingerprint, result, created_at) = (excluded.fingerprint, excluded.result, excluded.created_at)
+    where old.created_at <= ${oldestKept(now)}
+  `.execute(trx);
+  if (numAffectedRows === 0n) throw keyReused();
+}
+
+const ofRecord = (query, { userId, key }) =>
+  query.where('userId', '=', userId).where('key', '=', key);
+
+/** The first result under a refused request's key. Without one, the refusal stands. */
+async function replay(db, record, refusal) {
+  const first = await ofRecord(db.selectFrom('idempotencyKeys'), record)
+    .select(['fingerprint', 'result'])
+    .where('createdAt', '>', oldestKept(record.now))
+    .executeTakeFirstOrThrow(() => refusal);
+  if (first.fingerprint !== record.fingerprint) throw keyReused();
+  return first.result;
 }
 
 /**
  * Runs a write in one transaction with its `Idempotency-Key`, so that a repeat replays the first
  * result. A refusal rolls back and is not remembered. Results are stored: keep personal data out.
- * @param {(trx: object) => Promise<object>} effect
+ *
+ * The key is not looked up first, which saves nearly every request a round trip. A repeat runs
+ * again, is refused by the rules or by its own key, and rolls back.
+ * @param {(trx: object) => Promise<object>} effect must do nothing outside the transaction
  * @param {(result: object) => Promise<object>} [afterCommit] work that must be outside the
  *   transaction, such as sending a refund; what it returns replaces the result
  */
@@ -43,35 +64,29 @@ export async function writeOnce({ db, clock }, request, effect, afterCommit) {
     userId: request.user.id,
     key,
     fingerprint: hash('sha256', JSON.stringify([request.method, request.url, request.body])),
-    createdAt: clock.now(),
+    now: clock.now(),
   };
 
-  const { result, replayed } = await db.transaction().execute(async (trx) => {
-    await lockUser(trx, request.user.id);
-    const first =
-      record &&
-      (await trx
-        .selectFrom('idempotencyKeys')
-        .select(['fingerprint', 'result'])
-        .where('userId', '=', record.userId)
-        .where('key', '=', key)
-        .where('createdAt', '>', oldestKept(clock))
-        .executeTakeFirst());
-    if (first && first.fingerprint !== record.fingerprint) {
-      throw unprocessable('idempotency_key_reused', 'This key was used for another request.');
-    }
-    if (first) return { result: first.result, replayed: true };
+  let result;
+  try {
+    await db.transaction().execute(async (trx) => {
+      await lockUser(trx, request.user.id);
+      result = await effect(trx);
+      if (record) await remember(trx, record, result);
+    });
+  } catch (error) {
+    if (record && error instanceof Refusal) return replay(db, record, error);
+    throw error;
+  }
 
-    const result = await effect(trx);
-    if (record) await remember(trx, record, result);
-    return { result, replayed: false };
-  });
-  if (replayed || !afterCommit) return result;
-
-  const finalResult = await afterCommit(result);
-  if (record) await remember(db, record, finalResult);
+  const finalResult = afterCommit ? await afterCommit(result) : result;
+  if (record && finalResult !== result) {
+    await ofRecord(db.updateTable('idempotencyKeys'), record)
+      .set({ result: JSON.stringify(finalResult) })
+      .execute();
+  }
   return finalResult;
 }
 
 export const forgetOldKeys = ({ db, clock }) =>
-  db.deleteFrom('idempotencyKeys').where('createdAt', '<=', oldestKept(clock)).execute();
+  db.deleteFrom('idempotencyKeys').where('createdAt', '<=', oldestKept(clock.now())).execute();

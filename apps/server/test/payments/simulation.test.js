@@ -38,7 +38,8 @@ const SABOTAGE = {
     breaks: /replay/,
     sabotage: ({ db }) =>
       sql`
-        create function forget() returns trigger language plpgsql as 'begin return null; end';
+        create function forget() returns trigger language plpgsql
+          as 'begin new.key := gen_random_uuid(); return new; end';
         create trigger forget before insert on idempotency_keys for each row execute function forget()
       `.execute(db),
   },

@@ -4,7 +4,7 @@ import { cancelInput, changeInput, holdInput } from '@screen-park-golf/domain/sc
 import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
 import { listOf, pageQuery } from '../../http/paging.js';
 import { idParams, optionalBody } from '../../http/schemas.js';
-import { bookingCalendar, dayAvailability } from './availability.js';
+import { createAvailability } from './availability.js';
 import { cancelForPlayer, quoteCancellation, releaseHold } from './cancel.js';
 import { changeReservation } from './change.js';
 import { editRoute } from './edit-route.js';
@@ -23,6 +23,7 @@ const listQuery = pageQuery(z.tuple([instant, id])).extend({
 
 export function playerRoutes(app, ctx) {
   const { db, clock } = ctx;
+  const availability = createAvailability(ctx);
 
   app.get(
     '/venues/:id/availability',
@@ -34,7 +35,7 @@ export function playerRoutes(app, ctx) {
         response: { 200: availabilitySchema },
       },
     },
-    ({ params, query }) => dayAvailability(ctx, params.id, query.date),
+    ({ params, query }) => availability.day(params.id, query.date),
   );
 
   app.get(
@@ -43,7 +44,7 @@ export function playerRoutes(app, ctx) {
       config: { access: 'public' },
       schema: { params: idParams, response: { 200: calendarSchema } },
     },
-    ({ params }) => bookingCalendar(ctx, params.id),
+    ({ params }) => availability.calendar(params.id),
   );
 
   app.post(
