@@ -44,8 +44,8 @@ export function CheckoutAction({ stage, dueKRW, terms, isTest, renewal, onPay, o
 
   return (
     <>
-      {terms}
       {offlineNote}
+      {terms}
       <Button
         testID="checkout-pay"
         label={t(stage === 'retry' ? 'retryPayment' : 'pay')}
