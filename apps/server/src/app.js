@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { accounts } from './features/accounts/index.js';
-import { findSessionUser } from './features/accounts/sessions.js';
+import { createSessionReader } from './features/accounts/sessions.js';
 import { deletion } from './features/deletion/index.js';
 import { payments } from './features/payments/index.js';
 import { rankings } from './features/rankings/index.js';
@@ -70,7 +70,7 @@ export async function buildApp(world, { extraFeatures = [], ...fastifyOptions } 
   await describeRoutes(app);
   await app.register(webPages);
   await app.register(async (api) => {
-    guardRoutes(api, (token) => findSessionUser(ctx, token));
+    guardRoutes(api, createSessionReader(ctx));
     api.addHook('onSend', (request, reply, payload, done) => {
       reply.header('X-Server-Time', ctx.clock.now().toISOString());
       done();

@@ -241,6 +241,16 @@ describe('sessions', () => {
     bodyOf(await tablet.get('/account'));
   });
 
+  test('requests that arrive together each get their own user', async () => {
+    const [one, other] = await times(2, (index) => server.signInByKakao(`210${index}`));
+    const callers = [other, server.withToken('unknown'), one, other];
+    const responses = await Promise.all(callers.map((caller) => caller.get('/account')));
+    assert.deepEqual(
+      responses.map(({ body }) => body.id ?? body.code),
+      [other.id, 'unauthorized', one.id, other.id],
+    );
+  });
+
   test('a token lasts 90 days from its last use', async () => {
     const [used, idle] = await times(2, () => server.signInByKakao('2002'));
     wait(90 * DAY_MS - 1);

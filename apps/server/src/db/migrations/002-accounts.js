@@ -12,6 +12,7 @@ export async function up(db) {
       created_at timestamptz not null,
       deleted_at timestamptz
     );
+    create index on users (home_venue_id);
 
     create table staff_venues (
       user_id uuid not null references users,
