@@ -56,7 +56,7 @@ function findClippedText() {
 }
 
 /** No text is cut off. A surface that pans, such as a map, opts out with `dataSet={{pans: ''}}`. */
-export const expectNothingClipped = (page) =>
+const expectNothingClipped = (page) =>
   expect.poll(() => page.evaluate(findClippedText)).toEqual([]);
 
 /** Accessible, and nothing clipped at the current size or on the narrowest phone. */

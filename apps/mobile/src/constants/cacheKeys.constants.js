@@ -7,7 +7,6 @@ export const cacheKeys = {
   venue: (venueId) => ['venue', venueId],
 
   allAvailability: ['availability'],
-  venueAvailability: (venueId) => ['availability', venueId],
   availability: (venueId, date, ...options) => ['availability', venueId, date, ...options],
   calendar: (venueId, ...options) => ['availability', venueId, 'calendar', ...options],
 
@@ -20,7 +19,6 @@ export const cacheKeys = {
 
   payments: ['payments'],
   paymentList: ['payments', 'list'],
-  payment: (paymentId) => ['payments', 'detail', paymentId],
 
   courses: ['courses'],
   rounds: ['rounds'],
