@@ -52,8 +52,8 @@ describe('Reservations', () => {
     expect(await row('second')).toBeOnTheScreen();
   });
 
-  test('the list and a detail never opened before read offline after a restart', async () => {
-    serveBays({ reservations: [aReservation()] });
+  test('the list and a detail never opened before read offline, and catch up afterwards', async () => {
+    const bays = serveBays({ reservations: [aReservation()] });
     await openList();
     await row('reservation-1');
     await setOnline(false);
@@ -63,6 +63,10 @@ describe('Reservations', () => {
 
     expect(currentRoute().name).toBe(ROUTES.ReservationDetail);
     expect(await screen.findByText('1번 타석 · 1시간 30분 · 2명')).toBeOnTheScreen();
+
+    bays.reservations[0] = aReservation({ players: 4 });
+    await setOnline(true);
+    expect(await screen.findByText('1번 타석 · 1시간 30분 · 4명')).toBeOnTheScreen();
   });
 
   test('a failed load is an error with Retry, and an empty list offers booking', async () => {
