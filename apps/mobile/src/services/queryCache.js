@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { UNPERSISTED_KEYS } from '../constants/cacheKeys.constants';
 import { APP_VERSION } from '../platform/appInfo';
@@ -41,16 +41,19 @@ export async function loadPlayerCache(userId) {
   stopPersisting();
   queryClient.clear();
 
-  const [stop, restored] = persistQueryClient({
+  const options = {
     queryClient,
     persister,
     maxAge: KEEP_MS,
     buster: `${APP_VERSION}:${userId}`,
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
-  });
+  };
+  const [stop, restored] = persistQueryClient(options);
   stopPersisting = stop;
   // An unreadable copy is discarded by the library, and the server has everything in it.
   await restored.catch(() => {});
+  // Writes are throttled: this one replaces any of the previous player's that is still waiting.
+  persistQueryClientSave(options);
 }
 
 /** Refreshes stale queries when the app comes to the front or the connection returns. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { AppFrame } from '../../src/components/AppFrame';
@@ -14,7 +14,7 @@ import { DataProvider } from '../../src/providers/DataProvider';
 import { LanguageProvider } from '../../src/providers/LanguageProvider';
 import { LookProvider } from '../../src/providers/LookProvider';
 import { queryClient } from '../../src/services/queryCache';
-import { useSession } from '../../src/services/session';
+import { endSession, useSession } from '../../src/services/session';
 import { fakeApi } from './fakeApi';
 import { aUser } from './records';
 
@@ -107,4 +107,11 @@ beforeAll(() => {
 
 beforeEach(() => useToastState.setState(useToastState.getInitialState()));
 
-afterAll(() => queryClient.clear());
+// Otherwise a late write would hand this test's cache to the next, and its timers would linger.
+afterEach(async () => {
+  jest.useRealTimers();
+  cleanup();
+  await endSession();
+  await settle();
+  queryClient.clear();
+});
