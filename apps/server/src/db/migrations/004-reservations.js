@@ -39,8 +39,6 @@ export async function up(db) {
     create index on reservations (code);
     create index reservations_held on reservations (venue_id, held_until)
       where status = 'pending_payment';
-    create index reservations_held_by_user on reservations (user_id, held_until)
-      where status = 'pending_payment';
     create index reservations_confirmed on reservations (start_at) where status = 'confirmed';
 
     create table reservation_changes (
