@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { deleteAccount, fetchAccount, revokeToken, saveAccount } from '../services/account.api';
+import { markStale } from '../services/queryCache';
 import { endSession, forgetPlayer, updateSessionUser, useSession } from '../services/session';
 
 /** The signed-in user, or null. */
@@ -28,9 +29,7 @@ export function useSaveAccount() {
       // A read that began before the save would put the old values back.
       await queryClient.cancelQueries({ queryKey: cacheKeys.account });
       updateSessionUser(user);
-      for (const queryKey of [cacheKeys.allRankings, cacheKeys.tournaments, cacheKeys.rounds]) {
-        queryClient.invalidateQueries({ queryKey });
-      }
+      markStale(cacheKeys.allRankings, cacheKeys.tournaments, cacheKeys.rounds);
     },
   });
 }

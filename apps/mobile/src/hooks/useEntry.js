@@ -1,9 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { cacheKeys } from '../constants/cacheKeys.constants';
+import { markStale } from '../services/queryCache';
 import { sendWithSavedKey } from '../services/requestKeys';
 import { enterTournament, withdrawEntry } from '../services/tournaments.api';
-
-const TOUCHED = [cacheKeys.tournaments, cacheKeys.payments];
 
 /** Gives a function that shows an entry on its tournament at once, ahead of the refetch. */
 export function useStoreEntry() {
@@ -16,14 +15,12 @@ export function useStoreEntry() {
 }
 
 function useEntryWrite(action, { id, myEntry }, send) {
-  const queryClient = useQueryClient();
-
   return useMutation({
     // The latest entry is part of the request, so that a key is never reused for a later one.
     mutationFn: (amountKRW) =>
       sendWithSavedKey(action, [id, myEntry?.id, amountKRW], (key) => send(key, amountKRW)),
     onSuccess: useStoreEntry(),
-    onSettled: () => TOUCHED.forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    onSettled: () => void markStale(cacheKeys.tournaments, cacheKeys.payments),
   });
 }
 

@@ -1,6 +1,7 @@
-import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { createDeviceStore } from '../services/deviceStore';
+import { markStale } from '../services/queryCache';
 import { sendWithSavedKey } from '../services/requestKeys';
 import {
   fetchEntrants,
@@ -52,13 +53,8 @@ export function useResultDraft(tournamentId, userId) {
   return [useDrafts((drafts) => drafts[name]), (draft) => useDrafts.setState({ [name]: draft })];
 }
 
-function useResultWrite(mutationFn) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSettled: () => TOUCHED.forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  });
-}
+const useResultWrite = (mutationFn) =>
+  useMutation({ mutationFn, onSettled: () => void markStale(...TOUCHED) });
 
 /** A mutation that takes `{userId, venueId, playedAt, strokes}`. */
 export const useUploadResult = (tournamentId) =>

@@ -5,11 +5,13 @@ import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-quer
 import { AppState } from 'react-native';
 import { UNPERSISTED_KEYS } from '../constants/cacheKeys.constants';
 import { APP_VERSION } from '../platform/appInfo';
-import { deviceStorage } from '../platform/deviceStorage';
 import { watchConnection } from '../platform/network';
+import { splitStorage } from './splitStorage';
 
 // A booking can be made 30 days ahead, and must still show offline on the day.
 const KEEP_MS = 31 * DAY_MS;
+// The phone's storage is small, and a launch asks again for every page that it restored.
+const KEPT_PAGES = 5;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -28,7 +30,18 @@ for (const key of UNPERSISTED_KEYS) {
   queryClient.setQueryDefaults(key, { gcTime: 5 * MINUTE_MS, meta: { persist: false } });
 }
 
-const persister = createAsyncStoragePersister({ storage: deviceStorage, key: 'server-cache' });
+/** Marks the answers under these keys as out of date. Those on screen are fetched again. */
+export const markStale = (...keys) =>
+  Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
+const persister = createAsyncStoragePersister({ storage: splitStorage, key: 'server-cache' });
+
+const firstPages = ({ pages, pageParams }) => ({
+  pages: pages.slice(0, KEPT_PAGES),
+  pageParams: pageParams.slice(0, KEPT_PAGES),
+});
+
+const serializeData = (data) => (data?.pageParams ? firstPages(data) : data);
 
 // The default keeps only successful queries, so one failed refresh would erase what was cached.
 const shouldDehydrateQuery = ({ meta, state }) =>
@@ -46,7 +59,7 @@ export async function loadPlayerCache(userId) {
     persister,
     maxAge: KEEP_MS,
     buster: `${APP_VERSION}:${userId}`,
-    dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+    dehydrateOptions: { serializeData, shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   };
   const [stop, restored] = persistQueryClient(options);
   stopPersisting = stop;

@@ -1,6 +1,6 @@
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { listWithRound } from '../helpers/round.helper';
-import { queryClient } from './queryCache';
+import { markStale, queryClient } from './queryCache';
 import { deleteRound, putRound } from './rounds.api';
 import { dropUnsent, setRefusal, unsentRounds } from './unsentRounds';
 
@@ -19,10 +19,8 @@ export function showSyncedRound(id, round) {
   queryClient.setQueryData(cacheKeys.round(id), round);
   // Patched, not refetched: this follows every pause in hole entry, and may have many pages.
   queryClient.setQueryData(cacheKeys.roundList, (list) => list && listWithRound(list, id, round));
-  if (listWasLoading) queryClient.invalidateQueries({ queryKey: cacheKeys.roundList });
-  for (const queryKey of [cacheKeys.averages(), cacheKeys.allRankings, cacheKeys.tournaments]) {
-    queryClient.invalidateQueries({ queryKey });
-  }
+  if (listWasLoading) markStale(cacheKeys.roundList);
+  markStale(cacheKeys.averages(), cacheKeys.allRankings, cacheKeys.tournaments);
 }
 
 async function send(round) {

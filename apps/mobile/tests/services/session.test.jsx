@@ -9,7 +9,7 @@ import { queryClient } from '../../src/services/queryCache';
 import { forgetPlayer } from '../../src/services/session';
 import { storedText } from '../support/device';
 import { deferred, fakeApi, noAnswer, page, refusal } from '../support/fakeApi';
-import { aReservation, aUser } from '../support/records';
+import { aReservation, aUser, aVenue } from '../support/records';
 import { renderApp, restartApp, settle } from '../support/renderApp';
 
 const useNotes = createDeviceStore('notes', () => ({ note: '' }), { perPlayer: true });
@@ -86,6 +86,41 @@ test('free slots are never written to the disk', async () => {
 
   expect(await storedText()).toMatch(FIRST_PLAYERS_VENUE);
   expect(await storedText()).not.toContain('free-slots');
+});
+
+describe('a large cache', () => {
+  const ANDROID_ITEM_LIMIT_BYTES = 2 * 1024 * 1024;
+
+  test('of 3,000 venues is stored in items that Android can read, and erased whole', async () => {
+    const parkingNote = '지하 주차장 🚗 '.repeat(30);
+    const venues = Array.from({ length: 3000 }, (_, id) => aVenue({ id: `v${id}`, parkingNote }));
+    fakeApi.on('GET /venues', page(venues));
+    await renderApp();
+    await settle();
+    fakeApi.on(EVERY_READ, noAnswer());
+    await restartApp();
+
+    expect(queryClient.getQueryData(cacheKeys.venues)).toEqual(venues);
+    for (const [, text] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
+      expect(Buffer.byteLength(text)).toBeLessThan(ANDROID_ITEM_LIMIT_BYTES);
+    }
+    await act(signOut);
+    await settle();
+    expect(await storedText()).not.toContain('지하 주차장');
+  });
+
+  test('keeps the first pages of a long list, from which it goes on', async () => {
+    await renderApp();
+    const pageParams = Array.from({ length: 50 }, (_, index) => index);
+    const pages = pageParams.map((index) => page([], index + 1));
+    queryClient.setQueryData(cacheKeys.paymentList, { pages, pageParams });
+    await restartApp();
+
+    expect(queryClient.getQueryData(cacheKeys.paymentList)).toEqual({
+      pages: pages.slice(0, 5),
+      pageParams: [0, 1, 2, 3, 4],
+    });
+  });
 });
 
 describe('the next player on the phone', () => {
