@@ -258,3 +258,22 @@ test('a player lists the payments in which their own money moved', async () => {
   );
   assert.deepEqual(bodyOf(await scene.rival.get('/payments')).items, []);
 });
+
+test('money whose notice was lost comes back, even if the app confirms too late', async () => {
+  const payment = await attemptHold();
+  await scene.gateway.book.forceCharge(orderIdOf(payment.id), 18_000);
+  scene.at('2027-01-06 09:10');
+  await confirm(scene.player, payment);
+  assert.deepEqual(await stateOf(payment), ['refunded', 'hold_expired']);
+  await assertMoved(18_000, 18_000);
+});
+
+test('an attempt that may not be captured fails only once the gateway has voided it', async () => {
+  const spare = await attemptHold();
+  await payHold();
+  scene.gateway.script(['void_silence']);
+  assert.equal((await confirm(scene.player, spare)).status, 'pending');
+  await confirm(scene.player, spare);
+  assert.deepEqual(await stateOf(spare), ['failed', 'nothing_due']);
+  assert.equal((await scene.gateway.book.find(orderIdOf(spare.id))).state, 'voided');
+});

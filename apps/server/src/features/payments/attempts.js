@@ -3,7 +3,7 @@ import { assertAmountShown, conflict, notFound } from '../../http/errors.js';
 import { askGateway } from './gateway-calls.js';
 import { lockAttempt, objectionTo } from './payable.js';
 import { resolveAttempt } from './resolve.js';
-import { failAttempt, settle } from './settle.js';
+import { settle } from './settle.js';
 
 const OBJECTIONS = {
   hold_expired: 'The hold has ended. Nothing was charged.',
@@ -47,19 +47,14 @@ export async function createAttempt({ payables, clock }, trx, userId, order) {
 
 /**
  * The last check before money moves. It lets one capture at a time begin for a hold.
- * @returns {Promise<{began?: true, rival?: object}>} `rival` is another attempt in capture
+ * @returns {Promise<{began?: true, refused?: true, rival?: object}>} `rival` is another attempt in
+ *   capture
  */
 function beginCapture(ctx, payment) {
   return ctx.db.transaction().execute(async (trx) => {
-    const locked = await lockAttempt(ctx, trx, payment);
-    const { payable, due, attempt, now } = locked;
+    const { payable, due, attempt, now } = await lockAttempt(ctx, trx, payment);
     if (attempt.status !== 'pending' || attempt.captureStartedAt) return {};
-
-    const objection = objectionTo(attempt, due, now);
-    if (objection) {
-      await failAttempt(trx, locked, objection);
-      return {};
-    }
+    if (objectionTo(attempt, due, now)) return { refused: true };
 
     const rival = await trx
       .selectFrom('payments')
@@ -81,6 +76,9 @@ function beginCapture(ctx, payment) {
   });
 }
 
+const voidAttempt = async (ctx, payment) =>
+  settle(ctx, payment, await askGateway(ctx, 'void', payment.id));
+
 /**
  * Captures an attempt, or finds out what became of its capture. Safe to repeat.
  * @param {object} payment its row
@@ -93,9 +91,11 @@ export async function confirmAttempt(ctx, payment, proof) {
   let start = await beginCapture(ctx, payment);
   if (start.rival) {
     // End the earlier attempt first: charging now could take the player's money twice.
-    await settle(ctx, start.rival, await askGateway(ctx, 'void', start.rival.id));
+    await voidAttempt(ctx, start.rival);
     start = await beginCapture(ctx, payment);
   }
+  // Only the gateway can say that it took nothing: some capture by themselves.
+  if (start.refused) return voidAttempt(ctx, payment);
   if (!start.began) return;
 
   const { id, amountKRW } = payment;

@@ -7,7 +7,7 @@ export const GATEWAY_CONCURRENCY = 8;
 export const orderIdOf = (paymentId) => paymentId.replaceAll('-', '');
 
 /** Makes one call to the gateway about an attempt. Never call it inside a transaction. */
-export const callGateway = ({ gateway }, call, paymentId, details) =>
+export const callGateway = async ({ gateway }, call, paymentId, details) =>
   gateway[call]({
     ...details,
     orderId: orderIdOf(paymentId),

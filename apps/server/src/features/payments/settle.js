@@ -13,7 +13,7 @@ async function endGrace(trx, { payable, due, attempt }) {
  * Ends a pending attempt with no money taken. Its hold stays for a retry.
  * @param {object} locked from `lockAttempt`
  */
-export async function failAttempt(trx, locked, failureReason) {
+async function failAttempt(trx, locked, failureReason) {
   await trx
     .updateTable('payments')
     .set({ status: 'failed', failureReason })
