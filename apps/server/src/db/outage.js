@@ -1,7 +1,7 @@
 // The network's codes, then PostgreSQL's: connection faults, no free connection, a shutdown or
-// restart, a transaction ended for standing idle, and a former primary that is now read-only.
+// restart, a statement or an idle transaction that took too long, and a read-only former primary.
 const OUTAGE_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|0800\d|53300|57P0[1-3]|25P03|25006)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|0800\d|53300|57P0[1-3]|57014|25P03|25006)$/;
 // The driver's own errors have no code.
 const OUTAGE_MESSAGE = /^Connection terminated|when trying to connect$|is not queryable$/;
 

@@ -18,12 +18,26 @@ class PreparingClient extends pg.Client {
 }
 
 /**
- * @param {string} url a PostgreSQL connection string
- * @param {{poolSize?: number}} [options]
+ * Drops the connection of a statement that gets no answer, as when the database's machine hangs.
+ * pg's `query_timeout` would hand it back to the pool with its transaction still open.
  */
-export function openPostgres(url, { poolSize = 10 } = {}) {
+const clientLimitedTo = (limitMs) =>
+  class extends PreparingClient {
+    query(text, values) {
+      const timer = setTimeout(() => this.end(), limitMs);
+      return super.query(text, values).finally(() => clearTimeout(timer));
+    }
+  };
+
+/**
+ * @param {string} url a PostgreSQL connection string
+ * @param {{poolSize?: number, statementLimitMs?: number}} [options] by default there is no limit
+ */
+export function openPostgres(url, { poolSize = 10, statementLimitMs } = {}) {
   const pool = new pg.Pool({
-    Client: PreparingClient,
+    Client: statementLimitMs ? clientLimitedTo(statementLimitMs) : PreparingClient,
+    // A statement that waits for a lock would not notice that its connection has gone.
+    statement_timeout: statementLimitMs,
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A machine that dies mid-transaction would otherwise keep its venue locked for hours.

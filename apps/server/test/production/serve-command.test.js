@@ -6,10 +6,9 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { sql } from 'kysely';
 import { prepareDatabase } from '../../src/commands/lifecycle.js';
 import { lockUser } from '../../src/http/idempotency.js';
-import { needsPostgres, openTestDatabase } from '../support/database.js';
+import { needsPostgres, openTestDatabase, untilBlocked } from '../support/database.js';
 import { comingSlot, runCommand, startServe } from '../support/processes.js';
 import { relayTo } from '../support/relay.js';
 import { addUser, assertRefused, bodyOf } from '../support/server.js';
@@ -44,13 +43,12 @@ async function until(condition) {
 async function holdDuring(db, server, disturb) {
   const admin = await newAdmin(db, server);
   const slot = slotAt(await addVenue(admin), comingSlot());
-  const blocked = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
   let answer;
   await db.transaction().execute(async (trx) => {
     await lockUser(trx, admin.id);
     answer = admin.post('/reservations', slot);
-    await until(async () => (await blocked.execute(db)).rows.length > 0);
+    await untilBlocked(db);
     await disturb();
   });
   return { answer: await answer, retry: () => admin.post('/reservations', slot) };

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { openPglite } from '../../src/db/pglite.js';
 import { openPostgres } from '../../src/db/postgres.js';
@@ -32,4 +34,11 @@ export async function openTestDatabase() {
   const { url, drop } = await createPostgresDatabase();
   const db = openPostgres(url);
   return { db, url, close: () => db.destroy().then(drop) };
+}
+
+/** Resolves once some connection to this database is waiting for a lock. */
+export async function untilBlocked(db) {
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  while ((await waiting.execute(db)).rows.length === 0) await sleep(10);
 }

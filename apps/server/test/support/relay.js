@@ -23,6 +23,10 @@ export async function relayTo(databaseUrl) {
       isCut = true;
       for (const socket of sockets) socket.destroy();
     },
+    /** Stops passing on what the open connections send, without closing them. */
+    freeze() {
+      for (const socket of sockets) socket.unpipe();
+    },
     mend() {
       isCut = false;
     },
