@@ -10,11 +10,14 @@ export const idParams = z.object({ id });
 /** A body that may be left out, because all of its fields are optional. */
 export const optionalBody = (schema) => z.preprocess((body) => body ?? {}, schema);
 
-/** Checks and tidies each part of a request with its zod schema. */
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/** Checks and tidies each part of a request with its zod schema. `?cursor=` is no cursor. */
 export const compileValidator =
-  ({ schema }) =>
+  ({ schema, httpPart }) =>
   (data) => {
-    const result = schema.safeParse(data);
+    const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(data) : data);
     if (result.success) return { value: result.data };
     return { error: Object.assign(new Error('invalid request'), { issues: result.error.issues }) };
   };

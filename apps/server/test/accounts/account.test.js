@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { seedDemo } from '../../src/demo/seed.js';
 import { signInToDemo } from '../support/processes.js';
-import { assertRefused, bodyOf, useServer } from '../support/server.js';
+import { START, assertRefused, bodyOf, useServer } from '../support/server.js';
 import { addVenue } from '../support/steps.js';
 
 const server = useServer();
@@ -80,4 +80,18 @@ describe('the profile', () => {
     }
     assert.equal(bodyOf(await player.get('/account')).nickname, player.nickname);
   });
+});
+
+test('a user names their sign-in, and deletion answers with what is left of them', async () => {
+  const player = await signInToDemo(server, 'leaving@example.com');
+  assert.deepEqual([player.authId, player.deletedAt], ['email:leaving@example.com', null]);
+  const { id, authId, email, deletedAt } = bodyOf(await player.delete('/account'));
+  assert.deepEqual([id, authId, email, deletedAt], [player.id, null, null, START]);
+});
+
+test('a blank query parameter counts as left out', async () => {
+  const player = await server.newUser();
+  for (const url of ['/rankings?scope=&venueId=&month=', '/reservations?view=past&cursor=']) {
+    bodyOf(await player.get(url));
+  }
 });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { nicknameKey } from '@screen-park-golf/domain/nickname';
 import { id } from '@screen-park-golf/domain/schemas/fields';
+import { USER_ROLES } from '@screen-park-golf/domain/schemas/staff';
 import { conflict, invalid } from '../../http/errors.js';
 import { lockUser } from '../../http/idempotency.js';
 import { timestamp } from '../../http/schemas.js';
@@ -16,25 +17,32 @@ export const userSchema = z.object({
   id,
   nickname: z.string().nullable(),
   homeVenueId: id.nullable(),
-  role: z.enum(['player', 'staff', 'admin']),
+  role: z.enum(USER_ROLES),
   venueIds: z.array(id),
   email: z.string().nullable(),
   createdAt: timestamp,
 });
 
-/** A query for the users who have not deleted their account, in the shape of `userSchema`. */
-export const selectUsers = (db) =>
+/** A user as they see themselves. Admins are not shown anyone's Kakao id. */
+export const accountSchema = userSchema.extend({
+  authId: z.string().nullable(),
+  deletedAt: timestamp.nullable(),
+});
+
+const selectAccounts = (db) =>
   db
     .selectFrom('users')
-    .select(['id', 'nickname', 'homeVenueId', 'role', 'createdAt'])
+    .select(['id', 'authId', 'nickname', 'homeVenueId', 'role', 'createdAt', 'deletedAt'])
     .select(sql`substring(auth_id from '^email:(.+)')`.as('email'))
     .select(
       sql`array(select venue_id::text from staff_venues where user_id = users.id)`.as('venueIds'),
-    )
-    .where('deletedAt', 'is', null);
+    );
+
+/** A query for the users who have not deleted their account, in the shape of `accountSchema`. */
+export const selectUsers = (db) => selectAccounts(db).where('deletedAt', 'is', null);
 
 export const readUser = (db, userId) =>
-  selectUsers(db).where('id', '=', userId).executeTakeFirstOrThrow();
+  selectAccounts(db).where('id', '=', userId).executeTakeFirstOrThrow();
 
 /** The id of the user who signs in as `authId`, made on first sight. Locks that user's row. */
 export async function findOrCreateUser(db, authId, now) {

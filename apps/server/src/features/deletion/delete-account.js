@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { conflict } from '../../http/errors.js';
 import { lockUser } from '../../http/idempotency.js';
 import { orderUnlink } from '../accounts/unlinks.js';
-import { kakaoIdIn } from '../accounts/users.js';
+import { kakaoIdIn, readUser } from '../accounts/users.js';
 import { releaseHold } from '../reservations/cancel.js';
 import { isUpcomingAt, lockReservation } from '../reservations/queries.js';
 import { anonymiseRounds } from '../rounds/store.js';
@@ -65,12 +65,7 @@ export const deleteAccount = (ctx, userId) =>
     const now = ctx.clock.now();
     await assertNothingBooked(trx, userId, now);
 
-    const { authId } = await trx
-      .selectFrom('users')
-      .select('authId')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
-    const kakaoId = kakaoIdIn(authId);
+    const kakaoId = kakaoIdIn((await readUser(trx, userId)).authId);
     if (kakaoId) await orderUnlink(trx, kakaoId, now);
     await anonymiseRounds(trx, userId);
     await eraseUser(trx, userId, now);

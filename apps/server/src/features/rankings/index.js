@@ -16,7 +16,7 @@ const cursorKey = z.object({
 const rankingQuery = pageQuery(cursorKey)
   .extend({
     scope: z.enum(TOURNAMENT_SCOPES).default('national'),
-    venueId: z.preprocess((value) => value || undefined, id.optional()),
+    venueId: id.optional(),
     month: z
       .string()
       .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'must be a month such as 2027-01')
