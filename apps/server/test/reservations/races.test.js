@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { addMinutes, toIso } from '@screen-park-golf/domain/time';
 import { openPostgres } from '../../src/db/postgres.js';
-import { createPostgresDatabase, needsPostgres } from '../support/database.js';
+import { lockVenue } from '../../src/features/venues/catalog.js';
+import { lockUser } from '../../src/http/idempotency.js';
+import { createPostgresDatabase, needsPostgres, untilBlocked } from '../support/database.js';
 import { comingSlot, startServe } from '../support/processes.js';
 import { addUser, bodyOf } from '../support/server.js';
 import { addVenue, attempt, book, confirm, hold, rate, reread, slotAt } from '../support/steps.js';
@@ -86,6 +88,21 @@ describe('races through two server processes', needsPostgres, () => {
       ),
     );
     assert.deepEqual(tally(responses), { 201: 4, '409 too_many_holds': 6 });
+  });
+
+  test('removing a venue cannot deadlock with a hold by a player whose home it is', async () => {
+    const venue = await newVenue(1);
+    const [admin] = await clientsOfOneUser(1, { role: 'admin' });
+    const { id: userId } = await addUser(db, new Date(), { homeVenueId: venue.id });
+    let removal;
+    // The locks of a hold, with the removal let in between them.
+    await db.transaction().execute(async (trx) => {
+      await lockUser(trx, userId);
+      removal = admin.delete(`/staff/venues/${venue.id}`);
+      await untilBlocked(db);
+      await lockVenue(trx, venue.id);
+    });
+    assert.deepEqual(bodyOf(await removal), { outcome: 'deleted' });
   });
 
   test('one request key sent ten times at once makes one hold', async () => {

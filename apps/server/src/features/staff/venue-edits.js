@@ -77,28 +77,36 @@ export async function editVenue({ clock }, trx, venueId, input) {
   return withVersion(after);
 }
 
+/** An entrant's fee would otherwise be kept, and more taken, for play that cannot happen. */
+async function assertNoTournaments(trx, venueId) {
+  const unfinished = await trx
+    .selectFrom('tournaments')
+    .select('id')
+    .where('venueId', '=', venueId)
+    .where('status', '<>', 'finished')
+    .executeTakeFirst();
+  if (unfinished) throw conflict('has_tournaments', 'Finish or call off its tournaments first.');
+}
+
 /** Deletes a venue that has no records, and archives one that has. */
-export async function removeVenue({ db, clock }, venueId, acknowledgement) {
-  const outcome = await db.transaction().execute(async (trx) => {
-    const before = await lockVenue(trx, venueId);
-    const after = { ...before, archived: true };
-    await assertAcknowledged(trx, { before, after, now: clock.now() }, acknowledgement);
-    const deleted = await deleteUnlessReferred(
-      trx,
-      trx.deleteFrom('bays').where('venueId', '=', venueId),
-      trx.deleteFrom('venues').where('id', '=', venueId),
-    );
-    if (deleted) return 'deleted';
-    await setArchived(trx, 'venues', venueId, true);
-    return 'archived';
-  });
-  // After the commit, because users are locked before venues everywhere else.
-  await db
-    .updateTable('users')
-    .set({ homeVenueId: null })
-    .where('homeVenueId', '=', venueId)
-    .execute();
-  return { outcome };
+export async function removeVenue({ clock }, trx, venueId, acknowledgement) {
+  // First, because users are locked before venues everywhere.
+  await sql`
+    update users set home_venue_id = null where id in (
+      select id from users where home_venue_id = ${venueId} order by id for no key update)
+  `.execute(trx);
+  const before = await lockVenue(trx, venueId);
+  await assertNoTournaments(trx, venueId);
+  const after = { ...before, archived: true };
+  await assertAcknowledged(trx, { before, after, now: clock.now() }, acknowledgement);
+
+  const deleted = await deleteUnlessReferred(
+    trx,
+    trx.deleteFrom('bays').where('venueId', '=', venueId),
+    trx.deleteFrom('venues').where('id', '=', venueId),
+  );
+  if (!deleted) await setArchived(trx, 'venues', venueId, true);
+  return { outcome: deleted ? 'deleted' : 'archived' };
 }
 
 export async function restoreVenue(db, venueId) {

@@ -51,7 +51,8 @@ export function venueRoutes(app, ctx) {
         response: { 200: z.object({ outcome: z.enum(['deleted', 'archived']) }) },
       },
     },
-    ({ params, query }) => removeVenue(ctx, params.id, query.acknowledgement),
+    ({ params, query }) =>
+      db.transaction().execute((trx) => removeVenue(ctx, trx, params.id, query.acknowledgement)),
   );
 
   app.post(

@@ -17,15 +17,16 @@ export function assertNotFinished({ status }) {
 /** A national tournament has no venue, so only admins pass. */
 export const assertManages = (user, { venueId }) => assertWorksAt(user, venueId);
 
-async function assertExists(db, table, field, id) {
-  const row = await db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst();
-  if (!row) throw invalid(field, 'does not exist');
-}
+const requireRow = (query, field) =>
+  query.select('id').executeTakeFirstOrThrow(() => invalid(field, 'does not exist'));
 
 async function assertSavable(trx, user, fields) {
   assertManages(user, fields);
-  await assertExists(trx, 'courses', 'courseId', fields.courseId);
-  if (fields.venueId) await assertExists(trx, 'venues', 'venueId', fields.venueId);
+  await requireRow(trx.selectFrom('courses').where('id', '=', fields.courseId), 'courseId');
+  if (!fields.venueId) return;
+  const venue = trx.selectFrom('venues').where('id', '=', fields.venueId);
+  // Locked, so that it cannot be archived meanwhile.
+  await requireRow(venue.where('archived', '=', false).forShare(), 'venueId');
 }
 
 /** @param {object} fields parsed by `tournamentInput` */
