@@ -104,7 +104,8 @@ export const isDuringBookingDay = (booking, instant) =>
  * Why a round is not verified, or null when it is. Staff's word comes before the booking's.
  * @param {{review: 'confirmed' | 'rejected' | null, venueId: string, playedAt: Date,
  *   receivedAt: Date, playerCount: number}} round `receivedAt` is when these scores reached the server
- * @param {{status, venueId, start, durationMin, players}} [booking] the owner's own
+ * @param {{status, venueId, start, durationMin, players, rejectedAt?}} [booking] the owner's own;
+ *   `rejectedAt` is when staff first rejected a round linked to it
  */
 export function whyUnverified(round, booking, now) {
   if (round.review) return round.review === 'confirmed' ? null : 'rejected';
@@ -116,5 +117,7 @@ export function whyUnverified(round, booking, now) {
   if (!isDuringBookingDay(booking, round.playedAt)) return 'outside_booking';
   if (round.playerCount > booking.players) return 'too_many_players';
   if (toMs(round.receivedAt) > endOf(booking) + UPLOAD_WINDOW_MS) return 'sent_late';
+  if (booking.rejectedAt && toMs(round.receivedAt) >= toMs(booking.rejectedAt))
+    return 'after_rejection';
   return null;
 }

@@ -15,7 +15,9 @@ const alone = (strokes) => ({ players: [{ userId: player.id, strokes }] });
 const reread = async ({ id }) => bodyOf(await player.get(`/rounds/${id}`));
 const inTransaction = (work) => server.db.transaction().execute(work);
 const review = ({ id }, decision) =>
-  inTransaction((trx) => reviewRound(trx, id, { review: decision, staffId: server.admin.id }));
+  inTransaction((trx) =>
+    reviewRound(trx, id, { review: decision, staffId: server.admin.id }, server.clock.now()),
+  );
 const played = (fields) => ({
   reservationId: booking.id,
   playedAt: kst('2027-01-08 14:10'),
@@ -98,4 +100,24 @@ test('a round that staff confirmed or entered is verified and locked', async () 
 test('a rejection outlasts an edit', async () => {
   const { id } = await review(await addRound(player, place, played()), 'rejected');
   assert.equal(await reasonFor({ id, ...alone(level(3)) }), 'rejected');
+});
+
+test('rejected scores cannot come back on the same booking, under their id or another', async () => {
+  const earlier = await addRound(player, place, played());
+  const { id } = await addRound(player, place, played());
+  server.clock.freeze(kst('2027-01-08 15:10'));
+  await review({ id }, 'rejected');
+  assert.equal(await reasonFor(), 'after_rejection');
+
+  bodyOf(await player.delete(`/rounds/${id}`), 204);
+  server.clock.freeze(kst('2027-01-08 15:20'));
+  assert.equal(await reasonFor({ id }), 'after_rejection');
+  assert.equal(await reasonFor({ id: earlier.id }), null);
+  assert.equal(await reasonFor({ id: earlier.id, ...alone(level(1)) }), 'after_rejection');
+});
+
+test('a booking verifies again once staff take its rejection back', async () => {
+  const round = await review(await addRound(player, place, played()), 'rejected');
+  await review(round, 'confirmed');
+  assert.equal(await reasonFor(), null);
 });

@@ -151,12 +151,14 @@ test('a submitted round counts once staff confirm the scores that they saw', asy
   const waiting = () => idsIn(staff, pathOf(tournament, '/rounds?view=waiting'));
   assert.deepEqual(await waiting(), [seen.id]);
 
-  server.clock.freeze(kst('2027-01-06 09:05'));
+  const look = async () => bodyOf(await staff.get(pathOf(tournament, '/rounds'))).items[0];
+  const confirm = ({ version }) => review(staff, tournament, seen, 'confirm', { version });
+  const beforeEdit = await look();
+  // The player's device chooses `updatedAt`, so it can stay the same through an edit.
   const players = [{ userId: player.id, strokes: overPar(-2) }];
-  const edited = await submit({ id: seen.id, players, updatedAt: kst('2027-01-06 09:05') });
-  const confirm = ({ updatedAt }) => review(staff, tournament, seen, 'confirm', { updatedAt });
-  assertRefused(await confirm(seen), 409, 'round_changed');
-  bodyOf(await confirm(edited));
+  await submit({ id: seen.id, players, updatedAt: seen.updatedAt });
+  assertRefused(await confirm(beforeEdit), 409, 'round_changed');
+  bodyOf(await confirm(await look()));
   assert.deepEqual(await standingsOf(tournament), [[player.nickname, -2]]);
   assert.deepEqual(await waiting(), []);
 
@@ -231,4 +233,14 @@ test('finished standings are frozen, and show a deleted player without a name', 
 
   assert.ok((await player.delete('/account')).status < 300);
   assert.deepEqual(await standingsOf(tournament), [[null, 0]]);
+});
+
+test('a venue is removed only once its tournaments are over, and then hosts no more', async () => {
+  const tournament = await addTournament(server.admin, place, { feeKRW: 5000 });
+  const remove = () => server.admin.delete(`/staff/venues/${place.venue.id}`);
+  assertRefused(await remove(), 409, 'has_tournaments');
+  bodyOf(await staff.post(pathOf(tournament, '/call-off')));
+  assert.equal(bodyOf(await remove()).outcome, 'archived');
+  const another = await staff.post('/staff/tournaments', tournamentBody(place));
+  assert.equal(bodyOf(another, 400).field, 'venueId');
 });

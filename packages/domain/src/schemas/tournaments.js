@@ -49,5 +49,5 @@ export const resultInput = z.object({
 });
 
 export const reviewInput = z.object({
-  updatedAt: instant.optional().describe('Of the round that staff were shown.'),
+  version: text(100).optional().describe('Of the round that staff were shown.'),
 });

@@ -65,6 +65,15 @@ export async function up(db) {
     create index on round_players (user_id, played_at, round_id);
     create index scores_by_time on round_players (played_at) where counts;
 
+    -- Outlives its round, so that deleting rejected scores does not let them be sent again.
+    create table rejections (
+      round_id uuid not null,
+      reservation_id uuid not null references reservations,
+      rejected_at timestamptz not null
+    );
+    create index on rejections (round_id);
+    create index on rejections (reservation_id);
+
     -- A deletion is an edit: its time is kept, so that an older upload cannot undo it.
     create table deleted_rounds (
       owner_id uuid not null references users,

@@ -1,16 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
 import { conflict, forbidden, invalid } from '../../http/errors.js';
-import { assertPlaysIn, lockRound } from './queries.js';
+import { assertPlaysIn, lockRound, versionOf } from './queries.js';
 import { storeRound, unknown } from './store.js';
 import { holdBooking } from './verification.js';
 
 const notAfter = (now, instant = now) => (instant < now ? instant : now);
-
-/** What a player says about a round, without when they said it. */
-const contentOf = ({ venueId, courseId, reservationId, tournamentId, playedAt, players }) => [
-  [venueId, courseId, reservationId, tournamentId, playedAt],
-  players.map(({ userId, guestName, strokes }) => [userId, guestName, strokes]),
-];
 
 /** The round, if the server has it. Only its owner may go on. */
 async function lockOwnRound(trx, id, userId) {
@@ -49,7 +42,7 @@ export async function saveRound(trx, { id, userId, now }, input) {
   const updatedAt = notAfter(now, input.updatedAt);
   if (stored?.updatedAt > updatedAt) return stored;
 
-  const unchanged = stored && isDeepStrictEqual(contentOf(stored), contentOf(input));
+  const unchanged = stored && versionOf(stored) === versionOf(input);
   if (unchanged && stored.review === 'confirmed') return stored;
   assertUnlocked(stored);
   if (!stored) await assertNotDeletedSince(trx, { ownerId: userId, id, updatedAt });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { COMPARED_ROUNDS, parsFor, toParPerNine } from '@screen-park-golf/domain/scoring';
 import { notFound } from '../../http/errors.js';
@@ -29,6 +30,13 @@ export const presentRound = (row) => ({
   pars: parsFor(row, row.holes),
   syncState: 'synced',
 });
+
+/** A digest of what a player says about a round. Unlike `updatedAt`, it cannot be faked. */
+export function versionOf({ venueId, courseId, reservationId, tournamentId, playedAt, players }) {
+  const place = [venueId, courseId, reservationId, tournamentId, playedAt];
+  const scores = players.map(({ userId, guestName, strokes }) => [userId, guestName, strokes]);
+  return hash('sha256', JSON.stringify([place, scores]));
+}
 
 /** The round with this id, if there is one. */
 export async function readRound(db, id) {

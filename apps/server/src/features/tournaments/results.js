@@ -5,7 +5,7 @@ import { roundMismatch } from '@screen-park-golf/domain/tournaments';
 import { assertWorksAt } from '../../http/access.js';
 import { conflict, invalid, notFound, unprocessable } from '../../http/errors.js';
 import { fetchPage } from '../../http/paging.js';
-import { lockRound, presentRound, selectRounds } from '../rounds/queries.js';
+import { lockRound, presentRound, selectRounds, versionOf } from '../rounds/queries.js';
 import { saveStaffRound } from '../rounds/store.js';
 import { reviewRound } from '../rounds/verification.js';
 import { entrantsOf } from './queries.js';
@@ -18,9 +18,10 @@ const MISMATCHES = {
   period: "The round is outside the tournament's period.",
 };
 
-const withMismatch = (tournament, round) => ({
+const presentForReview = (tournament, round) => ({
   ...round,
   mismatch: roundMismatch(tournament, round),
+  version: versionOf(round),
 });
 
 /**
@@ -71,9 +72,9 @@ export async function uploadResult(trx, { tournament, now }, staff, result) {
 
 /**
  * Confirms or rejects a round. Either can be reversed by the other.
- * @param {{roundId: string, review: 'confirmed' | 'rejected', updatedAt?: Date}} decision
+ * @param {{roundId: string, review: 'confirmed' | 'rejected', version?: string}} decision
  */
-export async function decideOnRound(trx, { tournament }, staff, { roundId, review, updatedAt }) {
+export async function decideOnRound(trx, { tournament, now }, staff, { roundId, review, version }) {
   const round = await lockRound(trx, roundId);
   await trx
     .selectFrom(reviewableRounds(trx, tournament).as('reviewable'))
@@ -81,14 +82,15 @@ export async function decideOnRound(trx, { tournament }, staff, { roundId, revie
     .where('id', '=', roundId)
     .executeTakeFirstOrThrow(() => notFound('round'));
   assertWorksAt(staff, round.venueId);
-  if (updatedAt && +updatedAt !== +round.updatedAt) {
+  if (version && version !== versionOf(round)) {
     throw conflict('round_changed', 'The player has edited this round. Look at it again.');
   }
   if (review === 'confirmed') {
     if (!round.complete) throw unprocessable('round_incomplete', 'The round has a blank hole.');
     assertFits(tournament, round);
   }
-  return withMismatch(tournament, await reviewRound(trx, roundId, { review, staffId: staff.id }));
+  const reviewed = await reviewRound(trx, roundId, { review, staffId: staff.id }, now);
+  return presentForReview(tournament, reviewed);
 }
 
 /** The rounds to review at a staff member's venues, latest first. */
@@ -105,7 +107,10 @@ export async function listSubmittedRounds(db, tournament, staff, { view, cursor,
     .orderBy('playedAt', 'desc')
     .orderBy('id', 'desc');
   const page = await fetchPage(submitted, limit, ({ playedAt, id }) => [playedAt, id]);
-  return { ...page, items: page.items.map((row) => withMismatch(tournament, presentRound(row))) };
+  return {
+    ...page,
+    items: page.items.map((row) => presentForReview(tournament, presentRound(row))),
+  };
 }
 
 /** Registered players in the order that they entered, each with their standing. */

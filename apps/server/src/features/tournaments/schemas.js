@@ -87,4 +87,5 @@ export const submittedRoundSchema = roundSchema.extend({
     .enum(['course', 'holes', 'venue', 'period'])
     .nullable()
     .describe('What keeps it out of the standings.'),
+  version: z.string().describe('Send it back with a decision, so that no unseen edit is judged.'),
 });
