@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { forbidden, unauthorized } from './errors.js';
 
 const ROLES_ADMITTED = {
@@ -35,4 +36,17 @@ export function guardRoutes(app, findUser) {
 /** Staff act only at the venues assigned to them; admins act everywhere. */
 export function assertWorksAt(user, venueId) {
   if (user.role !== 'admin' && !user.venueIds.includes(venueId)) throw forbidden();
+}
+
+/**
+ * SQL that keeps a list to the venues where the user works. Rows of no venue are admins' alone.
+ * @param {string} column holds the row's venue id
+ * @param {string} [venueId] narrows it to one of them
+ */
+export function atOwnVenues(user, column, venueId) {
+  if (venueId) {
+    assertWorksAt(user, venueId);
+    return sql`${sql.ref(column)} = ${venueId}`;
+  }
+  return user.role === 'admin' ? sql`true` : sql`${sql.ref(column)} = any(${user.venueIds})`;
 }

@@ -1,5 +1,5 @@
 import { isOutage } from '../db/outage.js';
-import { Refusal, invalid, notFound } from './errors.js';
+import { Refusal, invalid, notFound, unavailable } from './errors.js';
 
 const BODY_ERROR_PREFIX = 'FST_ERR_CTP_';
 
@@ -23,10 +23,6 @@ function toRefusal(error) {
   }
   return null;
 }
-
-/** @param {string} service what the server depends on, as the subject of a sentence */
-export const unavailable = (service) =>
-  new Refusal(503, 'unavailable', `${service} is not answering. Try again shortly.`);
 
 const faultOf = (error) =>
   isOutage(error)

@@ -21,6 +21,10 @@ export const conflict = (code, message, details) => new Refusal(409, code, messa
 
 export const unprocessable = (code, message, details) => new Refusal(422, code, message, details);
 
+/** @param {string} service what the server depends on, as the subject of a sentence */
+export const unavailable = (service) =>
+  new Refusal(503, 'unavailable', `${service} is not answering. Try again shortly.`);
+
 /**
  * Refuses when the amount that the player saw is no longer the amount that would move.
  * @param {number | undefined} shownKRW undefined when the client did not say

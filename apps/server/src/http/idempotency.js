@@ -4,8 +4,7 @@ import { z } from 'zod';
 import { DAY_MS } from '@screen-park-golf/domain/time';
 import { Refusal, unauthorized, unprocessable } from './errors.js';
 
-/** The `headers` schema of a route that uses `writeOnce`. */
-export const idempotencyHeaders = z.looseObject({
+const headers = z.looseObject({
   'idempotency-key': z.string().min(1).max(200).optional(),
 });
 
@@ -54,11 +53,8 @@ async function replay(db, record, refusal) {
  *
  * The key is not looked up first, which saves nearly every request a round trip. A repeat runs
  * again, is refused by the rules or by its own key, and rolls back.
- * @param {(trx: object) => Promise<object>} effect must do nothing outside the transaction
- * @param {(result: object) => Promise<object>} [afterCommit] work that must be outside the
- *   transaction, such as sending a refund; what it returns replaces the result
  */
-export async function writeOnce({ db, clock }, request, effect, afterCommit) {
+async function writeOnce({ db, clock }, request, { effect, afterCommit }) {
   const key = request.headers['idempotency-key'];
   const record = key && {
     userId: request.user.id,
@@ -71,7 +67,7 @@ export async function writeOnce({ db, clock }, request, effect, afterCommit) {
   try {
     await db.transaction().execute(async (trx) => {
       await lockUser(trx, request.user.id);
-      result = await effect(trx);
+      result = await effect(trx, request);
       if (record) await remember(trx, record, result);
     });
   } catch (error) {
@@ -79,13 +75,35 @@ export async function writeOnce({ db, clock }, request, effect, afterCommit) {
     throw error;
   }
 
-  const finalResult = afterCommit ? await afterCommit(result) : result;
+  const finalResult = afterCommit ? await afterCommit(result, request) : result;
   if (record && finalResult !== result) {
     await ofRecord(db.updateTable('idempotencyKeys'), record)
       .set({ result: JSON.stringify(finalResult) })
       .execute();
   }
   return finalResult;
+}
+
+/**
+ * The options of a route that holds a slot or moves money, and so takes an `Idempotency-Key`.
+ * @param {object} route
+ * @param {object} route.schema the route's own; its one response gives the status
+ * @param {(trx, request) => Promise<object>} route.effect must do nothing outside the transaction
+ * @param {(result, request) => Promise<object>} [route.afterCommit] work that must be outside it,
+ *   such as sending a refund; what it returns replaces the stored result
+ * @param {(result, request) => Promise<object>} [route.present] makes the answer afresh from the
+ *   stored result, on a replay too
+ */
+export function keyedRoute(ctx, { schema, present, ...steps }) {
+  const status = Number(Object.keys(schema.response)[0]);
+  return {
+    schema: { ...schema, headers },
+    async handler(request, reply) {
+      const result = await writeOnce(ctx, request, steps);
+      const answer = present ? await present(result, request) : result;
+      return reply.code(status).send(answer);
+    },
+  };
 }
 
 export const forgetOldKeys = ({ db, clock }) =>

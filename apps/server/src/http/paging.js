@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
+import { id, instant } from '@screen-park-golf/domain/schemas/fields';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
@@ -22,6 +24,12 @@ export const pageQuery = (sortKey) =>
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   });
 
+/** The query string of a list that `fetchPageByTime` pages. */
+export const timePageQuery = pageQuery(z.tuple([instant, id]));
+
+/** As `timePageQuery`, with a `view`. The first is the default. */
+export const viewQuery = (views) => timePageQuery.extend({ view: z.enum(views).default(views[0]) });
+
 /** The response schema of a list. */
 export const listOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
@@ -39,4 +47,19 @@ export async function fetchPage(query, limit, sortKeyOf) {
       ? Buffer.from(JSON.stringify(sortKeyOf(items.at(-1)))).toString('base64url')
       : null;
   return { items, nextCursor };
+}
+
+/**
+ * Sorts a query by a time and then an id, and runs it for the page after the cursor.
+ * @param {[string, string]} columns the time's and the id's, both selected under their own names
+ * @param {'asc' | 'desc'} direction
+ * @param {{cursor?: [Date, string], limit: number}} page as parsed by `timePageQuery`
+ */
+export function fetchPageByTime(query, columns, direction, { cursor, limit }) {
+  const sortKey = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
+  const rest = cursor
+    ? query.where(sortKey, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursor)})`)
+    : query;
+  const sorted = rest.orderBy(columns[0], direction).orderBy(columns[1], direction);
+  return fetchPage(sorted, limit, (row) => columns.map((column) => row[column.split('.').at(-1)]));
 }

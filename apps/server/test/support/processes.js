@@ -9,7 +9,7 @@ const READY_LINE = /^Screen Park Golf.*: (http:\S+)\/app\/$/m;
 const OUTPUT_KEPT = 1_000_000;
 
 /** A `send` for `clientOver` that goes through a socket. */
-export const fetchFrom =
+const fetchFrom =
   (origin) =>
   async ({ method, url, body, headers }) => {
     const response = await fetch(origin + url, {

@@ -1,15 +1,7 @@
-import { WEEKDAYS } from '@screen-park-golf/domain/time';
+import { everyDay, rate } from '../../../../packages/domain/test/support/venues.js';
 import { bodyOf, kst } from './server.js';
 
-export const everyDay = (open, close) =>
-  Object.fromEntries(WEEKDAYS.map((weekday) => [weekday, [open, close]]));
-
-export const rate = (dayType, fromTime, toTime, pricePer30Min) => ({
-  dayType,
-  fromTime,
-  toTime,
-  pricePer30Min,
-});
+export { everyDay, rate };
 
 /** Open 10:00–22:00. Weekdays cost 6,000 a half-hour and 8,000 from 18:00; weekends 9,000. */
 export const venueBody = (fields) => ({

@@ -235,3 +235,15 @@ test(
     assert.equal(await keptByGateway(payments), 2 * FEE);
   },
 );
+
+test('releasing frees an unpaid place, and never withdraws a paid one', async () => {
+  const tournament = await withFee({ maxEntrants: 1, startsAt: kst('2027-01-01 00:00') });
+  const [waverer, payer] = await newPlayers(2);
+  const release = (player) => player.post(`/tournaments/${tournament.id}/entries/me/release`, {});
+  assertRefused(await release(waverer), 404, 'not_found');
+
+  await enter(waverer, tournament);
+  assert.equal(bodyOf(await release(waverer)).withdrawReason, 'player');
+  await enterAndPay(payer, tournament);
+  assert.equal(bodyOf(await release(payer)).status, 'registered');
+});

@@ -1,5 +1,4 @@
-import { unavailable } from '../../http/error-handler.js';
-import { Refusal } from '../../http/errors.js';
+import { Refusal, unavailable } from '../../http/errors.js';
 import { restoreAllowance, spendAllowance, uncountCode } from './allowances.js';
 import { CODE_MINUTES, newCode, redeemCode, saveCode } from './email-codes.js';
 import { startSession } from './sessions.js';

@@ -7,6 +7,8 @@ import { conflict, invalid } from '../../http/errors.js';
 import { lockUser } from '../../http/idempotency.js';
 import { timestamp } from '../../http/schemas.js';
 
+const LAST_CODE_POINT = '\u{10FFFF}';
+
 export const emailAuthId = (email) => `email:${email}`;
 export const kakaoAuthId = (kakaoId) => `kakao:${kakaoId}`;
 
@@ -88,3 +90,9 @@ export const updateProfile = (db, userId, { nickname, homeVenueId }) =>
     }
     return readUser(trx, userId);
   });
+
+/** SQL for users by the start of a nickname. Unlike LIKE, a range uses the index when prepared. */
+export function nicknameStartsWith(typed) {
+  const start = nicknameKey(typed);
+  return sql`(nickname_key ~>=~ ${start} and nickname_key ~<~ ${start + LAST_CODE_POINT})`;
+}

@@ -1,6 +1,6 @@
 import { CAPTURE_GRACE_MS } from '@screen-park-golf/domain/booking';
 import { assertAmountShown, conflict, notFound } from '../../http/errors.js';
-import { askGateway } from './gateway-calls.js';
+import { askGateway, callGateway, gatewayUnavailable } from './gateway-calls.js';
 import { lockAttempt, objectionTo } from './payable.js';
 import { resolveAttempt } from './resolve.js';
 import { settle } from './settle.js';
@@ -43,6 +43,16 @@ export async function createAttempt({ payables, clock }, trx, userId, order) {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** A new attempt, with what the gateway's own payment screen needs. */
+export async function withCheckout(ctx, payment) {
+  const { id, amountKRW, title } = payment;
+  const checkout = await callGateway(ctx, 'prepare', id, { amountKRW, title }).catch((err) => {
+    ctx.log.warn({ err, paymentId: id }, 'gateway could not prepare');
+    throw gatewayUnavailable();
+  });
+  return { ...payment, refunds: [], checkout };
 }
 
 /**

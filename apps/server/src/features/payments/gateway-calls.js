@@ -1,3 +1,5 @@
+import { Refusal } from '../../http/errors.js';
+
 const GATEWAY_TIMEOUT_MS = 10_000;
 
 /** How many orders background work takes to the gateway at once. */
@@ -27,3 +29,6 @@ export async function askGateway(ctx, call, paymentId, details) {
     return { state: 'unknown' };
   }
 }
+
+export const gatewayUnavailable = () =>
+  new Refusal(503, 'gateway_unavailable', 'The payment gateway did not answer. Try again.');

@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
+import { keyedRoute } from '../../http/idempotency.js';
 import { fetchPage, listOf, pageQuery } from '../../http/paging.js';
 import { idParams, optionalBody } from '../../http/schemas.js';
-import { confirmAttempt, createAttempt } from './attempts.js';
-import { callGateway } from './gateway-calls.js';
+import { confirmAttempt, createAttempt, withCheckout } from './attempts.js';
 import { findOwnPayment, withRefunds } from './queries.js';
 import { sendDueRefunds } from './refunds.js';
-import { gatewayUnavailable, receiveNotice, resolvePendingAttempts } from './resolve.js';
+import { receiveNotice, resolvePendingAttempts } from './resolve.js';
 import { paymentInput, paymentSchema, preparedPaymentSchema, proofInput } from './schemas.js';
 
 export async function payments(app, ctx) {
@@ -21,24 +20,11 @@ export async function payments(app, ctx) {
 
   app.post(
     '/payments',
-    {
-      schema: {
-        headers: idempotencyHeaders,
-        body: paymentInput,
-        response: { 201: preparedPaymentSchema },
-      },
-    },
-    async (request, reply) => {
-      const payment = await writeOnce(ctx, request, (trx) =>
-        createAttempt(ctx, trx, request.user.id, request.body),
-      );
-      const { id, amountKRW, title } = payment;
-      const checkout = await callGateway(ctx, 'prepare', id, { amountKRW, title }).catch((err) => {
-        request.log.warn({ err, paymentId: id }, 'gateway could not prepare');
-        throw gatewayUnavailable();
-      });
-      return reply.code(201).send({ ...payment, refunds: [], checkout });
-    },
+    keyedRoute(ctx, {
+      schema: { body: paymentInput, response: { 201: preparedPaymentSchema } },
+      effect: (trx, { user, body }) => createAttempt(ctx, trx, user.id, body),
+      present: (payment) => withCheckout(ctx, payment),
+    }),
   );
 
   app.post(

@@ -12,6 +12,10 @@ const keptOf = (payment) => payment.chargedKRW - payment.refundOrderedKRW;
 /** @param {object[]} payments the rows of one reservation or entry */
 export const netPaid = (payments) => totalOf(payments.map(keptOf));
 
+/** @param {{payments: object[]}} purchase a reservation or entry, its payments with their refunds */
+export const hasUnsentRefund = ({ payments }) =>
+  payments.some(({ refunds }) => refunds.some(({ status }) => status === 'pending'));
+
 /**
  * Orders a refund, in the transaction that decides it. The database refuses one that would pass
  * the charge. Call `sendDueRefunds` after the commit; if that never happens, the sweep sends it.

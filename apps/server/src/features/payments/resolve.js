@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import pMap from 'p-map';
 import { CAPTURE_GRACE_MS } from '@screen-park-golf/domain/booking';
-import { Refusal, invalid, notFound } from '../../http/errors.js';
-import { GATEWAY_CONCURRENCY, askGateway } from './gateway-calls.js';
+import { invalid, notFound } from '../../http/errors.js';
+import { GATEWAY_CONCURRENCY, askGateway, gatewayUnavailable } from './gateway-calls.js';
 import { settle } from './settle.js';
 
 /** Looks a pending attempt up or, once its time is over, voids it. */
@@ -46,6 +46,3 @@ export async function receiveNotice(ctx, notice) {
   if (outcome.state === 'unknown') throw gatewayUnavailable();
   await settle(ctx, payment, outcome);
 }
-
-export const gatewayUnavailable = () =>
-  new Refusal(503, 'gateway_unavailable', 'The payment gateway did not answer. Try again.');

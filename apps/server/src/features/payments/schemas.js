@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, text, won } from '@screen-park-golf/domain/schemas/fields';
 import { timestamp } from '../../http/schemas.js';
 
-const purpose = z.enum(['reservation', 'tournament']);
+export const purpose = z.enum(['reservation', 'tournament']);
 
 export const paymentInput = z.object({
   purpose,

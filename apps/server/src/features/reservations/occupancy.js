@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { quoteBooking } from '@screen-park-golf/domain/slots';
+import { EXCLUSION_VIOLATION } from '../../db/violations.js';
 import { conflict, unprocessable } from '../../http/errors.js';
-
-const EXCLUSION_VIOLATION = '23P01';
 
 const WHY_NOT_BOOKABLE = {
   past: 'The start must be in the future.',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { date, id, instant } from '@screen-park-golf/domain/schemas/fields';
+import { date } from '@screen-park-golf/domain/schemas/fields';
 import { cancelInput, changeInput, holdInput } from '@screen-park-golf/domain/schemas/reservations';
-import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
-import { listOf, pageQuery } from '../../http/paging.js';
+import { keyedRoute } from '../../http/idempotency.js';
+import { listOf, viewQuery } from '../../http/paging.js';
 import { idParams, optionalBody } from '../../http/schemas.js';
 import { createAvailability } from './availability.js';
 import { cancelForPlayer, quoteCancellation, releaseHold } from './cancel.js';
@@ -16,10 +16,6 @@ import {
   cancellationSchema,
   reservationSchema,
 } from './schemas.js';
-
-const listQuery = pageQuery(z.tuple([instant, id])).extend({
-  view: z.enum(['upcoming', 'past']).default('upcoming'),
-});
 
 export function playerRoutes(app, ctx) {
   const { db, clock } = ctx;
@@ -49,24 +45,20 @@ export function playerRoutes(app, ctx) {
 
   app.post(
     '/reservations',
-    {
-      schema: {
-        headers: idempotencyHeaders,
-        body: holdInput,
-        response: { 201: reservationSchema },
-      },
-    },
-    async (request, reply) => {
-      const reservation = await writeOnce(ctx, request, (trx) =>
-        holdSlot(ctx, trx, request.user.id, request.body),
-      );
-      return reply.code(201).send(reservation);
-    },
+    keyedRoute(ctx, {
+      schema: { body: holdInput, response: { 201: reservationSchema } },
+      effect: (trx, { user, body }) => holdSlot(ctx, trx, user.id, body),
+    }),
   );
 
   app.get(
     '/reservations',
-    { schema: { querystring: listQuery, response: { 200: listOf(reservationSchema) } } },
+    {
+      schema: {
+        querystring: viewQuery(['upcoming', 'past']),
+        response: { 200: listOf(reservationSchema) },
+      },
+    },
     ({ user, query }) => listReservations(db, user.id, query, clock.now()),
   );
 

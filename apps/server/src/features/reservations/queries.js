@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { DURATIONS_MIN } from '@screen-park-golf/domain/booking';
 import { addMinutes } from '@screen-park-golf/domain/time';
 import { notFound } from '../../http/errors.js';
-import { fetchPage } from '../../http/paging.js';
+import { fetchPageByTime } from '../../http/paging.js';
 import { paymentsFor, withRefunds } from '../payments/queries.js';
 import { lockVenue } from '../venues/catalog.js';
 import { presentReservation } from './present.js';
@@ -81,17 +81,12 @@ export async function lockReservation({ clock }, trx, id, ownerId) {
 }
 
 /** One page of a player's Upcoming (soonest first) or Past (latest first). */
-export async function listReservations(db, userId, { view, cursor, limit }, now) {
+export async function listReservations(db, userId, { view, ...paging }, now) {
   const upcoming = view === 'upcoming';
   const direction = upcoming ? 'asc' : 'desc';
   const matching = selectReservations(db)
     .where('userId', '=', userId)
-    .where(upcoming ? isUpcomingAt(now) : sql`${isUpcomingAt(now)} is not true`)
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`(start_at, id)`, upcoming ? '>' : '<', sql`(${cursor[0]}, ${cursor[1]})`),
-    )
-    .orderBy('startAt', direction)
-    .orderBy('id', direction);
-  const page = await fetchPage(matching, limit, (row) => [row.startAt, row.id]);
+    .where(upcoming ? isUpcomingAt(now) : sql`${isUpcomingAt(now)} is not true`);
+  const page = await fetchPageByTime(matching, ['startAt', 'id'], direction, paging);
   return { ...page, items: await presentAll(db, page.items, now) };
 }

@@ -1,6 +1,6 @@
 import { blockInput, staffCancelInput } from '@screen-park-golf/domain/schemas/reservations';
 import { assertWorksAt } from '../../http/access.js';
-import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
+import { keyedRoute } from '../../http/idempotency.js';
 import { idParams } from '../../http/schemas.js';
 import { blockBay, releaseBlock } from './blocks.js';
 import { cancelForVenue } from './cancel.js';
@@ -41,13 +41,10 @@ export function staffRoutes(app, ctx) {
 
   app.post(
     '/staff/blocks',
-    { schema: { headers: idempotencyHeaders, body: blockInput, response: { 201: blockSchema } } },
-    async (request, reply) => {
-      const block = await writeOnce(ctx, request, (trx) =>
-        blockBay(ctx, trx, request.user, request.body),
-      );
-      return reply.code(201).send(block);
-    },
+    keyedRoute(ctx, {
+      schema: { body: blockInput, response: { 201: blockSchema } },
+      effect: (trx, { user, body }) => blockBay(ctx, trx, user, body),
+    }),
   );
 
   app.delete('/staff/blocks/:id', { schema: { params: idParams } }, async (request, reply) => {

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { COMPARED_ROUNDS, parsFor, toParPerNine } from '@screen-park-golf/domain/scoring';
 import { notFound } from '../../http/errors.js';
-import { fetchPage } from '../../http/paging.js';
+import { fetchPageByTime } from '../../http/paging.js';
 
 // A companion who left the round or deleted their account has no nickname in it.
 const playersOfRound = sql`(
@@ -61,12 +61,9 @@ export function assertPlaysIn(round, userId) {
 const scoresOf = (db, userId) =>
   db.selectFrom('roundPlayers').where('userId', '=', userId).where('departed', '=', false);
 
-async function latestRounds(db, scores, limit) {
-  const sorted = scores
-    .select(['playedAt', 'roundId'])
-    .orderBy('playedAt', 'desc')
-    .orderBy('roundId', 'desc');
-  const page = await fetchPage(sorted, limit, (row) => [row.playedAt, row.roundId]);
+async function latestRounds(db, scores, paging) {
+  const sortKey = ['playedAt', 'roundId'];
+  const page = await fetchPageByTime(scores.select(sortKey), sortKey, 'desc', paging);
   const rows = await selectRounds(db)
     .where('id', '=', sql`any(${page.items.map(({ roundId }) => roundId)})`)
     .orderBy('playedAt', 'desc')
@@ -76,12 +73,7 @@ async function latestRounds(db, scores, limit) {
 }
 
 /** One page of a player's own and shared rounds, latest first. */
-export function listRounds(db, userId, { cursor, limit }) {
-  const scores = scoresOf(db, userId).$if(Boolean(cursor), (query) =>
-    query.where(sql`(played_at, round_id)`, '<', sql`(${cursor[0]}, ${cursor[1]})`),
-  );
-  return latestRounds(db, scores, limit);
-}
+export const listRounds = (db, userId, paging) => latestRounds(db, scoresOf(db, userId), paging);
 
 /** The complete rounds that a round played at `before` is compared with. */
 export async function previousRounds(db, userId, { courseId, holes, before }) {
@@ -90,7 +82,7 @@ export async function previousRounds(db, userId, { courseId, holes, before }) {
     .where('holes', '=', holes)
     .where('complete', '=', true)
     .where('playedAt', '<', before);
-  return { ...(await latestRounds(db, scores, COMPARED_ROUNDS)), nextCursor: null };
+  return { ...(await latestRounds(db, scores, { limit: COMPARED_ROUNDS })), nextCursor: null };
 }
 
 /** A player's average over all their complete rounds. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant } from '@screen-park-golf/domain/schemas/fields';
 import { holeCount, roundInput } from '@screen-park-golf/domain/schemas/rounds';
 import { lockUser } from '../../http/idempotency.js';
-import { listOf, pageQuery } from '../../http/paging.js';
+import { listOf, timePageQuery } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
 import { deleteRound, leaveRound, saveRound } from './edits.js';
 import { assertPlaysIn, averageOf, listRounds, previousRounds, readRound } from './queries.js';
@@ -23,12 +23,7 @@ export function roundRoutes(app, { db, clock }) {
 
   app.get(
     '/rounds',
-    {
-      schema: {
-        querystring: pageQuery(z.tuple([instant, id])),
-        response: { 200: listOf(roundSchema) },
-      },
-    },
+    { schema: { querystring: timePageQuery, response: { 200: listOf(roundSchema) } } },
     ({ user, query }) => listRounds(db, user.id, query),
   );
 

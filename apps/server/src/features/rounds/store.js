@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isComplete, parsFor, scoreOf } from '@screen-park-golf/domain/scoring';
+import { FOREIGN_KEY_VIOLATION } from '../../db/violations.js';
 import { notFound, unprocessable } from '../../http/errors.js';
 import { readRound } from './queries.js';
 import { verdictOn } from './verification.js';
 
-const FOREIGN_KEY_VIOLATION = '23503';
 const REFERENCES = {
   rounds_venue_id_fkey: 'venue',
   rounds_tournament_id_fkey: 'tournament',

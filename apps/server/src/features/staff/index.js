@@ -1,9 +1,9 @@
-import { bookingRoutes } from './bookings.js';
-import { holidayRoutes } from './holidays.js';
-import { ledgerRoutes } from './ledger.js';
-import { ledgerExportRoute } from './ledger-export.js';
-import { roleRoutes } from './roles.js';
-import { venueRoutes } from './venues.js';
+import { bookingRoutes } from './bookings.routes.js';
+import { holidayRoutes } from './holidays.routes.js';
+import { ledgerRoutes } from './ledger.routes.js';
+import { ledgerExportRoute } from './ledger-export.routes.js';
+import { roleRoutes } from './roles.routes.js';
+import { venueRoutes } from './venues.routes.js';
 
 export async function staff(app, ctx) {
   bookingRoutes(app, ctx);

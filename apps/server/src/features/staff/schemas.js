@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestamp } from '../../http/schemas.js';
+import { purpose } from '../payments/schemas.js';
 import { blockSchema, reservationSchema } from '../reservations/schemas.js';
 import { venueSchema } from '../venues/schemas.js';
 
@@ -47,7 +48,7 @@ export const editableVenueSchema = venueSchema.extend({
 
 const paymentFields = {
   paymentId: z.string(),
-  purpose: z.enum(['reservation', 'tournament']),
+  purpose,
   refId: z.string(),
   title: z.string(),
   code: z.string().nullable(),

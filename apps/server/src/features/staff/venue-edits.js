@@ -1,12 +1,11 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
+import { FOREIGN_KEY_VIOLATION } from '../../db/violations.js';
 import { conflict, invalid } from '../../http/errors.js';
 import { lockVenue, readVenue } from '../venues/catalog.js';
 import { insertParts } from '../venues/create.js';
 import { venueSchema } from '../venues/schemas.js';
 import { assertAcknowledged } from './affected-bookings.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** What staff can edit, with its digest. The row's `revision` would also move with each holiday. */
 export function withVersion(venue) {

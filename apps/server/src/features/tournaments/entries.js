@@ -58,12 +58,12 @@ function newEntry({ feeKRW, endsAt }, now) {
 }
 
 /**
- * Registers a player, or holds their place if there is a fee. A repeat returns the same entry.
+ * Registers a player, or holds their place if there is a fee. A repeat changes nothing.
  * @param {{tournament: object, now: Date}} locked from `lockTournament`
  */
 export async function enter(trx, { tournament, now }, userId) {
   const latest = await findEntry(trx, tournament, userId, now);
-  if (latest && latest.status !== 'withdrawn') return latest;
+  if (latest && latest.status !== 'withdrawn') return;
 
   const obstacle = registrationObstacle(tournament, now);
   if (obstacle) throw conflict(obstacle, OBSTACLES[obstacle]);
@@ -73,7 +73,6 @@ export async function enter(trx, { tournament, now }, userId) {
     .insertInto('entries')
     .values({ ...newEntry(tournament, now), tournamentId: tournament.id, userId, createdAt: now })
     .execute();
-  return findEntry(trx, tournament, userId, now);
 }
 
 /** Reads already go by the clock. This job only brings the stored rows into line. */

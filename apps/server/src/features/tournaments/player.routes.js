@@ -1,19 +1,14 @@
 import { z } from 'zod';
 import { won } from '@screen-park-golf/domain/schemas/fields';
-import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
-import { listOf } from '../../http/paging.js';
+import { keyedRoute } from '../../http/idempotency.js';
+import { listOf, viewQuery } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
-import { sendDueRefunds } from '../payments/refunds.js';
+import { hasUnsentRefund, sendDueRefunds } from '../payments/refunds.js';
 import { enter, findEntry } from './entries.js';
 import { findTournament, listForPlayer, lockTournament } from './queries.js';
-import {
-  entrySchema,
-  listedTournamentSchema,
-  tournamentDetailSchema,
-  viewQuery,
-} from './schemas.js';
+import { entrySchema, listedTournamentSchema, tournamentDetailSchema } from './schemas.js';
 import { leadersAndOwn } from './standings.js';
-import { withdraw } from './withdraw.js';
+import { releasePlace, withdraw } from './withdraw.js';
 
 export function playerRoutes(app, ctx) {
   const { db, clock } = ctx;
@@ -43,46 +38,32 @@ export function playerRoutes(app, ctx) {
     },
   );
 
-  app.post(
-    '/tournaments/:id/entries',
-    { schema: { params: idParams, headers: idempotencyHeaders, response: { 201: entrySchema } } },
-    async (request, reply) => {
-      const entry = await writeOnce(ctx, request, async (trx) =>
-        enter(trx, await lockTournament(ctx, trx, request.params.id), request.user.id),
-      );
-      return reply.code(201).send(entry);
-    },
-  );
+  /** The options of a route that edits the player's entry under the tournament's lock. */
+  const entryRoute = ({ status = 200, edit, ...schema }) =>
+    keyedRoute(ctx, {
+      schema: { ...schema, params: idParams, response: { [status]: entrySchema } },
+      async effect(trx, { user, params, query }) {
+        const locked = await lockTournament(ctx, trx, params.id);
+        await edit(trx, locked, user.id, query);
+        return findEntry(trx, locked.tournament, user.id, locked.now);
+      },
+      async afterCommit(entry) {
+        if (!hasUnsentRefund(entry)) return entry;
+        await sendDueRefunds(ctx, [entry.id]);
+        const now = clock.now();
+        return findEntry(db, await findTournament(db, entry.tournamentId, now), entry.userId, now);
+      },
+    });
+
+  app.post('/tournaments/:id/entries', entryRoute({ status: 201, edit: enter }));
 
   app.delete(
     '/tournaments/:id/entries/me',
-    {
-      schema: {
-        params: idParams,
-        headers: idempotencyHeaders,
-        querystring: z.object({ expectedRefundKRW: won().optional() }),
-        response: { 200: entrySchema },
-      },
-    },
-    (request) => {
-      const { user, params, query } = request;
-      async function readEntry(from) {
-        const now = clock.now();
-        return findEntry(from, await findTournament(from, params.id, now), user.id, now);
-      }
-      return writeOnce(
-        ctx,
-        request,
-        async (trx) => {
-          const locked = await lockTournament(ctx, trx, params.id);
-          await withdraw(trx, locked, user.id, query.expectedRefundKRW);
-          return readEntry(trx);
-        },
-        async (entry) => {
-          await sendDueRefunds(ctx, [entry.id]);
-          return readEntry(db);
-        },
-      );
-    },
+    entryRoute({
+      querystring: z.object({ expectedRefundKRW: won().optional() }),
+      edit: (trx, locked, userId, query) => withdraw(trx, locked, userId, query.expectedRefundKRW),
+    }),
   );
+
+  app.post('/tournaments/:id/entries/me/release', entryRoute({ edit: releasePlace }));
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { atOwnVenues } from '../../http/access.js';
 import { notFound } from '../../http/errors.js';
-import { fetchPage } from '../../http/paging.js';
+import { fetchPageByTime } from '../../http/paging.js';
 
 const countEntries = (condition) =>
   sql`(select count(*) from entries where tournament_id = tournaments.id and (${condition}))`;
@@ -54,43 +55,33 @@ export const entrantsOf = (db, tournamentId) =>
     .where('tournamentId', '=', tournamentId)
     .where('status', '=', sql.lit('registered'));
 
-function pageByStart(query, direction, { cursor, limit }) {
-  const beyond = direction === 'asc' ? sql`>` : sql`<`;
-  const sorted = query
-    .$if(Boolean(cursor), (rest) =>
-      rest.where(sql`(starts_at, tournaments.id) ${beyond} (${sql.join(cursor)})`),
-    )
-    .orderBy('startsAt', direction)
-    .orderBy('tournaments.id', direction);
-  return fetchPage(sorted, limit, ({ startsAt, id }) => [startsAt, id]);
-}
+const pageByStart = (query, direction, paging) =>
+  fetchPageByTime(query, ['startsAt', 'tournaments.id'], direction, paging);
 
 /** `current` is ongoing then upcoming; `entered` is the player's own, latest first. */
-export function listForPlayer(db, userId, { view, ...page }, now) {
+export function listForPlayer(db, userId, { view, ...paging }, now) {
   const all = selectTournaments(db, now).select(
     sql`(select status from entries where tournament_id = tournaments.id and user_id = ${userId}
       and (status = 'registered' or held_until > ${now}))`.as('entryStatus'),
   );
   if (view === 'current') {
     const current = all.where('status', '<>', sql.lit('finished')).where('endsAt', '>', now);
-    return pageByStart(current, 'asc', page);
+    return pageByStart(current, 'asc', paging);
   }
   const entered = sql`(select tournament_id from entries
     where user_id = ${userId} and (status = 'registered' or withdraw_reason = 'called_off'))`;
-  return pageByStart(all.where('tournaments.id', 'in', entered), 'desc', page);
+  return pageByStart(all.where('tournaments.id', 'in', entered), 'desc', paging);
 }
 
 /**
  * The tournaments of a staff member's venues and the national ones, latest first. The `active` view
  * is those that can take results.
  */
-export function listForStaff(db, user, { view, ...page }, now) {
+export function listForStaff(db, user, { view, ...paging }, now) {
   const visible = selectTournaments(db, now)
-    .$if(user.role !== 'admin', (query) =>
-      query.where(sql`(scope = 'national' or venue_id = any(${user.venueIds}))`),
-    )
+    .where(sql`(scope = 'national' or ${atOwnVenues(user, 'venueId')})`)
     .$if(view === 'active', (query) =>
       query.where('status', '<>', sql.lit('finished')).where('startsAt', '<=', now),
     );
-  return pageByStart(visible, 'desc', page);
+  return pageByStart(visible, 'desc', paging);
 }

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { nicknameKey } from '@screen-park-golf/domain/nickname';
 import { koreanDate } from '@screen-park-golf/domain/time';
 import { roundMismatch } from '@screen-park-golf/domain/tournaments';
-import { assertWorksAt } from '../../http/access.js';
+import { assertWorksAt, atOwnVenues } from '../../http/access.js';
 import { conflict, invalid, notFound, unprocessable } from '../../http/errors.js';
-import { fetchPage } from '../../http/paging.js';
+import { fetchPage, fetchPageByTime } from '../../http/paging.js';
 import { lockRound, presentRound, selectRounds, versionOf } from '../rounds/queries.js';
 import { saveStaffRound } from '../rounds/store.js';
 import { reviewRound } from '../rounds/verification.js';
@@ -94,19 +94,14 @@ export async function decideOnRound(trx, { tournament, now }, staff, { roundId, 
 }
 
 /** The rounds to review at a staff member's venues, latest first. */
-export async function listSubmittedRounds(db, tournament, staff, { view, cursor, limit }) {
+export async function listSubmittedRounds(db, tournament, staff, { view, ...paging }) {
   const submitted = selectRounds(db)
     .where('id', 'in', reviewableRounds(db, tournament))
-    .$if(staff.role !== 'admin', (query) =>
-      query.where('venueId', '=', sql`any(${staff.venueIds})`),
-    )
+    .where(atOwnVenues(staff, 'venueId'))
     .$if(view === 'waiting', (query) =>
       query.where(sql`tournament_id = ${tournament.id} and review is null and not verified`),
-    )
-    .$if(Boolean(cursor), (query) => query.where(sql`(played_at, id) < (${sql.join(cursor)})`))
-    .orderBy('playedAt', 'desc')
-    .orderBy('id', 'desc');
-  const page = await fetchPage(submitted, limit, ({ playedAt, id }) => [playedAt, id]);
+    );
+  const page = await fetchPageByTime(submitted, ['playedAt', 'id'], 'desc', paging);
   return {
     ...page,
     items: page.items.map((row) => presentForReview(tournament, presentRound(row))),

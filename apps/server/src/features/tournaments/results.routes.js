@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { id, text } from '@screen-park-golf/domain/schemas/fields';
 import { resultInput, reviewInput } from '@screen-park-golf/domain/schemas/tournaments';
 import { notFound } from '../../http/errors.js';
-import { idempotencyHeaders, writeOnce } from '../../http/idempotency.js';
-import { listOf, pageQuery } from '../../http/paging.js';
+import { keyedRoute } from '../../http/idempotency.js';
+import { listOf, pageQuery, viewQuery } from '../../http/paging.js';
 import { idParams, optionalBody } from '../../http/schemas.js';
 import { readRound } from '../rounds/queries.js';
 import { roundSchema } from '../rounds/schemas.js';
 import { assertManages, assertNotFinished } from './manage.js';
 import { findTournament, lockTournament } from './queries.js';
 import { decideOnRound, listEntrants, listSubmittedRounds, uploadResult } from './results.js';
-import { entrantSchema, submittedRoundSchema, viewQuery } from './schemas.js';
+import { entrantSchema, submittedRoundSchema } from './schemas.js';
 
 const REVIEWS = { confirm: 'confirmed', reject: 'rejected' };
 
@@ -64,24 +64,19 @@ export function resultRoutes(app, ctx) {
 
   app.post(
     '/staff/tournaments/:id/results',
-    {
-      schema: {
-        params: idParams,
-        headers: idempotencyHeaders,
-        body: resultInput,
-        response: { 201: roundSchema },
-      },
-    },
-    async (request, reply) => {
+    keyedRoute(ctx, {
+      schema: { params: idParams, body: resultInput, response: { 201: roundSchema } },
       // Only the id is kept with the request key: a round carries nicknames.
-      const { roundId } = await writeOnce(ctx, request, async (trx) => {
+      async effect(trx, request) {
         const locked = await lockForResults(trx, request);
         return { roundId: (await uploadResult(trx, locked, request.user, request.body)).id };
-      });
-      const round = await readRound(db, roundId);
-      if (!round) throw notFound('round');
-      return reply.code(201).send(round);
-    },
+      },
+      async present({ roundId }) {
+        const round = await readRound(db, roundId);
+        if (!round) throw notFound('round');
+        return round;
+      },
+    }),
   );
 
   for (const [action, review] of Object.entries(REVIEWS)) {

@@ -1,16 +1,10 @@
 import { z } from 'zod';
-import { id, instant } from '@screen-park-golf/domain/schemas/fields';
 import { TOURNAMENT_SCOPES, TOURNAMENT_STATUSES } from '@screen-park-golf/domain/tournaments';
-import { pageQuery } from '../../http/paging.js';
 import { timestamp } from '../../http/schemas.js';
 import { paymentSchema } from '../payments/schemas.js';
 import { roundSchema } from '../rounds/schemas.js';
 
 const entryStatus = z.enum(['pending_payment', 'registered', 'withdrawn']);
-
-/** The query string of a list that is sorted by a time. The first view is the default. */
-export const viewQuery = (views) =>
-  pageQuery(z.tuple([instant, id])).extend({ view: z.enum(views).default(views[0]) });
 
 export const tournamentSchema = z.object({
   id: z.string(),

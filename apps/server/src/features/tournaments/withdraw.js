@@ -22,6 +22,15 @@ export async function withdraw(trx, { tournament, now }, userId, expectedRefundK
 }
 
 /**
+ * Gives up a place that is held for payment. Unlike withdrawing, it cannot cost a player whose
+ * screen has not yet heard that the payment went through.
+ */
+export async function releasePlace(trx, locked, userId) {
+  const entry = await findEntry(trx, locked.tournament, userId, locked.now);
+  if (entry?.status !== 'registered') await withdraw(trx, locked, userId);
+}
+
+/**
  * Withdraws a user, whose row the caller has locked, from every tournament that is not finished.
  * @returns {Promise<string[]>} the entries' ids, for `sendDueRefunds` after the commit
  */

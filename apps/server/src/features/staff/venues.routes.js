@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { acknowledgement, venueEdit } from '@screen-park-golf/domain/schemas/venues';
-import { assertWorksAt } from '../../http/access.js';
+import { assertWorksAt, atOwnVenues } from '../../http/access.js';
 import { listOf } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
 import { findVenue } from '../venues/catalog.js';
-import { atOwnVenues } from './conditions.js';
 import { editableVenueSchema, venueListingSchema } from './schemas.js';
 import { editVenue, removeVenue, restoreVenue, withVersion } from './venue-edits.js';
 

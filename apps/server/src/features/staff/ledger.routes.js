@@ -4,8 +4,8 @@ import { totalOf } from '@screen-park-golf/domain/pricing';
 import { id, instant } from '@screen-park-golf/domain/schemas/fields';
 import { ledgerFilter } from '@screen-park-golf/domain/schemas/staff';
 import { DAY_MINUTES, koreanInstant } from '@screen-park-golf/domain/time';
+import { atOwnVenues } from '../../http/access.js';
 import { fetchPage, listOf, pageQuery } from '../../http/paging.js';
-import { atOwnVenues } from './conditions.js';
 import { ledgerLineSchema, ledgerTotalsSchema, stuckRefundSchema } from './schemas.js';
 
 const PAYMENT_COLUMNS = [

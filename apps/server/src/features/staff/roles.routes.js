@@ -6,8 +6,13 @@ import { roleInput, searchText } from '@screen-park-golf/domain/schemas/staff';
 import { conflict, invalid, notFound } from '../../http/errors.js';
 import { fetchPage, listOf, pageQuery } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
-import { emailAuthId, readUser, selectUsers, userSchema } from '../accounts/users.js';
-import { nicknameStartsWith } from './conditions.js';
+import {
+  emailAuthId,
+  nicknameStartsWith,
+  readUser,
+  selectUsers,
+  userSchema,
+} from '../accounts/users.js';
 
 /** Staff and admins; or, for a search, anyone with that e-mail address or start of a nickname. */
 function matching(q) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { minutesOf } from '@screen-park-golf/domain/schedule';
-import { date, id, instant } from '@screen-park-golf/domain/schemas/fields';
+import { date } from '@screen-park-golf/domain/schemas/fields';
 import { searchText } from '@screen-park-golf/domain/schemas/staff';
 import {
   DAY_MINUTES,
@@ -11,15 +11,14 @@ import {
   koreanInstant,
   weekdayOf,
 } from '@screen-park-golf/domain/time';
-import { assertWorksAt } from '../../http/access.js';
+import { assertWorksAt, atOwnVenues } from '../../http/access.js';
 import { notFound } from '../../http/errors.js';
-import { fetchPage, listOf, pageQuery } from '../../http/paging.js';
+import { fetchPageByTime, listOf, timePageQuery } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
-import { selectUsers } from '../accounts/users.js';
+import { nicknameStartsWith, selectUsers } from '../accounts/users.js';
 import { withTimes } from '../reservations/present.js';
 import { endsAt, presentAll, selectChanges, selectReservations } from '../reservations/queries.js';
 import { findVenue } from '../venues/catalog.js';
-import { atOwnVenues, nicknameStartsWith } from './conditions.js';
 import { bookingRecordSchema, bookingSchema, daySchema } from './schemas.js';
 
 const CODE_LENGTH = 6;
@@ -70,20 +69,15 @@ async function readDay(db, venue, day, now) {
   };
 }
 
-async function search(db, user, { q, cursor, limit }, now) {
+async function search(db, user, { q, ...paging }, now) {
   // Padded, because a spreadsheet drops a code's leading zeros.
   const code = q.normalize('NFKC').replace(/[\s-]/g, '').padStart(CODE_LENGTH, '0');
   const matching = selectBookings(db)
     .where(
       sql`(code = ${code} or user_id = any(array(select id from users where ${nicknameStartsWith(q)})))`,
     )
-    .where(atOwnVenues(user, 'venueId'))
-    .$if(Boolean(cursor), (query) =>
-      query.where(sql`(start_at, id) < (${cursor[0]}, ${cursor[1]})`),
-    )
-    .orderBy('startAt', 'desc')
-    .orderBy('id', 'desc');
-  const page = await fetchPage(matching, limit, (row) => [row.startAt, row.id]);
+    .where(atOwnVenues(user, 'venueId'));
+  const page = await fetchPageByTime(matching, ['startAt', 'id'], 'desc', paging);
   return { ...page, items: await presentAll(db, page.items, now) };
 }
 
@@ -136,7 +130,7 @@ export function bookingRoutes(app, { db, clock }) {
     '/staff/reservations',
     {
       schema: {
-        querystring: pageQuery(z.tuple([instant, id])).extend({ q: searchText }),
+        querystring: timePageQuery.extend({ q: searchText }),
         response: { 200: listOf(bookingSchema) },
       },
     },

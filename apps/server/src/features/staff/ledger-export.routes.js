@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { ledgerFilter } from '@screen-park-golf/domain/schemas/staff';
 import { koreanClock } from '@screen-park-golf/domain/time';
-import { linesAfter, selectLines, sortKeyOfLine } from './ledger.js';
+import { linesAfter, selectLines, sortKeyOfLine } from './ledger.routes.js';
 
 const LINES_PER_READ = 1000;
 
