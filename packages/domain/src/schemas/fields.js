@@ -16,11 +16,15 @@ const typed = (clean, schema) =>
 
 export const id = z.guid().toLowerCase();
 
+// Zod wants the seconds that ISO 8601 may leave out, and a query string reads a bare + as a space.
+const completeInstant = (value) =>
+  value.replace(/ (?=\d\d:\d\d$)/, '+').replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00');
+
 /** An ISO 8601 instant with an offset, parsed to a Date. */
-export const instant = z.iso
-  .datetime({ offset: true })
-  .refine(inRange, OUT_OF_RANGE)
-  .transform((value) => new Date(value));
+export const instant = typed(
+  completeInstant,
+  z.iso.datetime({ offset: true }).refine(inRange, OUT_OF_RANGE),
+).transform((value) => new Date(value));
 
 /** A calendar date, `YYYY-MM-DD`. */
 export const date = z.iso.date().refine(inRange, OUT_OF_RANGE);
