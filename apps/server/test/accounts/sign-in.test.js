@@ -24,6 +24,8 @@ describe('Kakao', () => {
       homeVenueId: null,
       role: 'player',
       venueIds: [],
+      authId: 'kakao:1001',
+      deletedAt: null,
       email: null,
       createdAt: START,
     });
