@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { distanceKm } from '@screen-park-golf/domain/geo';
 import { seedDemo } from '../../src/demo/seed.js';
 import { assertRefused, bodyOf, kst, useServer } from '../support/server.js';
@@ -38,6 +39,19 @@ test('a venue is saved as typed or clean alike, and shows in the list at once', 
   );
   assert.deepEqual(bodyOf(await server.stranger.get(`/venues/${venue.id}`)), venue);
   assert.equal((await listVenues()).find(({ id }) => id === venue.id).name, '강남점');
+});
+
+test('the list is compressed for those who ask, and not sent again until it changes', async () => {
+  const ask = (headers) => server.app.inject({ url: '/venues', headers });
+  const zipped = await ask({ 'accept-encoding': 'gzip' });
+  assert.deepEqual(JSON.parse(gunzipSync(zipped.rawPayload)).items, await listVenues());
+  assert.deepEqual((await ask({ 'accept-encoding': 'br' })).json().items, await listVenues());
+
+  const known = { 'if-none-match': zipped.headers.etag, 'accept-encoding': 'gzip' };
+  const unchanged = await ask(known);
+  assert.deepEqual([unchanged.statusCode, unchanged.body], [304, '']);
+  await addVenue(server.admin);
+  assert.equal((await ask(known)).statusCode, 200);
 });
 
 test('a venue that breaks a rule is refused with the field and the time named', async () => {

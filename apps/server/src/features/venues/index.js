@@ -1,25 +1,12 @@
 import { venueInput } from '@screen-park-golf/domain/schemas/venues';
-import { listOf } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
-import { closuresOfVenue, findVenue } from './catalog.js';
+import { findVenue } from './catalog.js';
 import { createVenue } from './create.js';
-import { venueSchema, venueSummarySchema } from './schemas.js';
+import { listRoute } from './list.js';
+import { venueSchema } from './schemas.js';
 
 export async function venues(app, { db }) {
-  app.get(
-    '/venues',
-    { config: { access: 'public' }, schema: { response: { 200: listOf(venueSummarySchema) } } },
-    async () => ({
-      items: await db
-        .selectFrom('venues')
-        .selectAll()
-        .select(closuresOfVenue)
-        .where('archived', '=', false)
-        .orderBy('name')
-        .execute(),
-      nextCursor: null,
-    }),
-  );
+  await app.register(listRoute, { db });
 
   app.get(
     '/venues/:id',
