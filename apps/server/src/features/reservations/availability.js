@@ -1,43 +1,49 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { BOOKING_DAYS_AHEAD } from '@screen-park-golf/domain/booking';
-import { dayTypeOn } from '@screen-park-golf/domain/pricing';
+import { BLOCK_MIN, dayTypeOn } from '@screen-park-golf/domain/pricing';
 import {
   availabilityOf,
   bookableDates,
   planDay,
   summariseDay,
 } from '@screen-park-golf/domain/slots';
-import { DAY_MS, HOUR_MS, koreanDate, koreanInstant, toIso } from '@screen-park-golf/domain/time';
+import { addMinutes, koreanDate, toIso } from '@screen-park-golf/domain/time';
 import { batched } from '../../db/batch.js';
 import { notFound } from '../../http/errors.js';
-import { venueAt } from '../venues/catalog.js';
-
-// A block can begin a day before a date, and that date's hours and last booking can end a day and
-// a little after it.
-const REACH_BACK_MS = DAY_MS;
-const REACH_ON_MS = DAY_MS + 2 * HOUR_MS;
+import { lastKnownVenue, venueAt } from '../venues/catalog.js';
 
 // Every venue shares the same few thousand half-hours.
 const isoOfHalfHour = new LRUCache({ max: 4096, memoMethod: toIso });
 
-/** For each `{venueId, firstDate, days}`: the venue's revision and what occupies its bays. */
+const withIsoStart = ({ start, priceKRW, free }) => ({
+  start: isoOfHalfHour.memo(start),
+  priceKRW,
+  free,
+});
+
+/** From the first block of some day plans to the end of their last, in epoch milliseconds. */
+function spanOf(plans) {
+  const open = plans.filter(({ slots }) => slots.length > 0);
+  if (open.length === 0) return { opens: 0, closes: 0 };
+  const { slots, following } = open.at(-1);
+  const last = following.at(-1) ?? slots.at(-1);
+  return { opens: open[0].slots[0].start, closes: addMinutes(last.start, BLOCK_MIN) };
+}
+
+/** For each `{id, opens, closes}`: the venue's revision, and what occupies its bays in that span. */
 async function readSpans({ db, clock }, spans) {
-  const asked = spans.map(({ venueId, firstDate, days }) => {
-    const from = koreanInstant(firstDate);
-    const [after, before] = [from - REACH_BACK_MS, from + days * DAY_MS + REACH_ON_MS];
-    return { id: venueId, after: after / 1000, before: before / 1000 };
-  });
+  // Nothing occupies a bay for more than a day, which bounds the scan from below.
   const { rows } = await sql`
-    select (select revision from venues where id = span.id and not archived) as revision,
+    select (select revision from venues where id = span.id) as revision,
       (select coalesce(json_agg(json_build_array(bay_id,
           date_part('epoch', start_at)::bigint, date_part('epoch', end_at)::bigint)), '[]')
         from occupancy
         where venue_id = span.id
-          and start_at > to_timestamp(span.after) and start_at < to_timestamp(span.before)
+          and start_at > to_timestamp(opens / 1000) - interval '24 hours'
+          and start_at < to_timestamp(closes / 1000) and end_at > to_timestamp(opens / 1000)
           and (held_until is null or held_until > ${clock.now()})) as taken
-    from rows from (json_to_recordset(${JSON.stringify(asked)})
-      as (id uuid, after float8, before float8)) with ordinality as span
+    from rows from (json_to_recordset(${JSON.stringify(spans)})
+      as (id uuid, opens float8, closes float8)) with ordinality as span
     order by ordinality
   `.execute(db);
   return rows;
@@ -48,47 +54,50 @@ export function createAvailability(ctx) {
   const { db, clock } = ctx;
   const readSpan = batched((spans) => readSpans(ctx, spans));
 
-  async function readOccupancy(span) {
-    const { revision, taken } = await readSpan(span);
-    if (revision === null) throw notFound('venue');
-    return {
-      venue: await venueAt(db, { id: span.venueId, revision }),
-      taken: taken.map(([bayId, start, end]) => ({ bayId, start: start * 1000, end: end * 1000 })),
-    };
+  /** Plans the days from the venue as last known, and starts again if it turns out to have changed. */
+  async function readDays(venue, datesOf) {
+    const { id, bays } = venue;
+    const dates = datesOf(venue);
+    const plans = dates.map((date) => planDay(venue, date));
+    const { revision, taken } = await readSpan({ id, ...spanOf(plans) });
+    if (revision !== venue.revision) return readDays(await venueAt(db, { id, revision }), datesOf);
+    if (venue.archived) throw notFound('venue');
+
+    const spans = taken.map(([bayId, start, end]) => ({
+      bayId,
+      start: start * 1000,
+      end: end * 1000,
+    }));
+    return dates.map((date, index) => ({
+      date,
+      dayType: dayTypeOn(venue, date),
+      holiday: venue.holidays[date] ?? null,
+      ...availabilityOf(plans[index], bays, spans),
+    }));
   }
 
   return {
     /** Each half-hour of one opening day: its price, and whether each bay is free. */
     async day(venueId, date) {
-      const { venue, taken } = await readOccupancy({ venueId, firstDate: date, days: 1 });
-      const { bays, slots, following } = availabilityOf(planDay(venue, date), venue.bays, taken);
-      const dated = ({ start, priceKRW, free }) => ({
-        start: isoOfHalfHour.memo(start),
-        priceKRW,
-        free,
-      });
-      return {
-        venueId,
-        date,
-        dayType: dayTypeOn(venue, date),
-        holiday: venue.holidays[date] ?? null,
-        bays,
-        slots: slots.map(dated),
-        following: following.map(dated),
-      };
+      const [day] = await readDays(await lastKnownVenue(db, venueId), () => [date]);
+      const [slots, following] = [day.slots, day.following].map((list) => list.map(withIsoStart));
+      return { venueId, ...day, slots, following };
     },
 
     /** Every bookable date with its mark for the date strip. */
     async calendar(venueId) {
-      const now = clock.now();
-      const span = { venueId, firstDate: koreanDate(now - DAY_MS), days: BOOKING_DAYS_AHEAD + 2 };
-      const { venue, taken } = await readOccupancy(span);
-      const days = bookableDates(venue, now).map((date) => ({
-        date,
-        holiday: venue.holidays[date] ?? null,
-        ...summariseDay(availabilityOf(planDay(venue, date), venue.bays, taken), +now),
-      }));
-      return { venueId, today: koreanDate(now), days };
+      const now = +clock.now();
+      const datesOf = (venue) => bookableDates(venue, now);
+      const days = await readDays(await lastKnownVenue(db, venueId), datesOf);
+      return {
+        venueId,
+        today: koreanDate(now),
+        days: days.map((day) => ({
+          date: day.date,
+          holiday: day.holiday,
+          ...summariseDay(day, now),
+        })),
+      };
     },
   };
 }

@@ -40,11 +40,14 @@ export const readVenue = (db, id) =>
  */
 export async function venueAt(db, { id, revision }) {
   const cached = cache.get(id);
-  if (cached?.revision === revision) return cached;
+  if (cached && cached.revision === revision) return cached;
   const venue = await readVenue(db, id);
   cache.set(id, venue);
   return venue;
 }
+
+/** The venue as this process last read it, which may be out of date. Check its `revision`. */
+export const lastKnownVenue = (db, id) => cache.get(id) ?? venueAt(db, { id });
 
 /** The venue as it is now. */
 export async function findVenue(db, id) {
