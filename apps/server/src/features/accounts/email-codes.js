@@ -5,11 +5,14 @@ import { MINUTE_MS } from '@screen-park-golf/domain/time';
 
 export const CODE_MINUTES = 10;
 const TRIES = 5;
+// As slow as Node's default, in 2 MB and not 16, which each worker thread would keep for good.
+const SCRYPT_COST = { N: 2048, p: 8 };
 
 const emailHashOf = (email) => hash('sha256', email);
 
 // A fast hash of six digits is undone in a moment. This one outlasts the code.
-const codeHashOf = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('hex');
+const codeHashOf = async (code, salt) =>
+  (await promisify(scrypt)(code, salt, 32, SCRYPT_COST)).toString('hex');
 
 export const newCode = () => String(randomInt(1_000_000)).padStart(6, '0');
 

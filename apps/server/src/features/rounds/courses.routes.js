@@ -6,7 +6,11 @@ import { listOf } from '../../http/paging.js';
 import { idParams } from '../../http/schemas.js';
 import { courseSchema } from './schemas.js';
 
-const hasRounds = sql`exists (select from rounds where course_id = courses.id)`.as('hasRounds');
+// With so few courses, `exists` would scan every round. The sort makes it one step into the index.
+const hasRounds = sql`courses.id is not distinct from
+  (select course_id from rounds where course_id >= courses.id order by course_id limit 1)`.as(
+  'hasRounds',
+);
 
 /** Once a course has been played only its name may change: saved scores are to its pars. */
 async function editCourse(trx, id, input) {
