@@ -202,6 +202,21 @@ test('back from checkout, the only bay is the player’s own and can be made lon
   expect(await upcomingOf(demo, player)).toMatchObject([{ durationMin: 120 }]);
 });
 
+test('with four unpaid holds, the dates are still in view and each hold has its card', async ({
+  page,
+  demo,
+  openApp,
+}) => {
+  const [player, venue] = [await demo.newPlayer(), await demo.createVenue()];
+  for (const time of ['11:00', '13:00', '15:00', '17:00']) {
+    await holdByApi(demo, player, venue, { time });
+  }
+  await openApp({ player, path: bookingPath(venue) });
+
+  await expect(page.getByTestId('booking').getByRole('timer')).toHaveCount(4);
+  await expect(page.getByTestId(`date-${FRIDAY}`)).toBeInViewport();
+});
+
 test('the date field refuses a day not on sale, and brings the chosen one into view', async ({
   page,
   demo,

@@ -140,6 +140,24 @@ test.describe('checkout', () => {
   });
 });
 
+test('the second half of a double tap does not pay', async ({ page, demo, openApp }) => {
+  const hold = await arrangeHold(demo);
+  await page.clock.install();
+  await openApp({ player: hold.player, path: `venues/${hold.venue.id}/book` });
+  await chooseSlot(page, { date: FRIDAY, time: '14:00' });
+  await expect(page.getByTestId('booking-continue')).toContainText('이어서 결제');
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.getByTestId('booking-continue').click();
+  await page.getByTestId('checkout-pay').click({ force: true });
+  await expect(page.getByTestId('checkout-pay')).toContainText('동의하고 결제');
+  expect((await hold.stored()).payments).toEqual([]);
+
+  await page.clock.resume();
+  await pay(page);
+  await expectConfirmation(page);
+});
+
 test('acceptance check 5: an abandoned payment frees its slot after 10 minutes', async ({
   page,
   demo,
@@ -195,7 +213,7 @@ test('a dearer change takes effect when its difference is paid', async ({
   const booking = await arrangeBooking(demo);
   await openApp(booking);
   await reviewChange(page, { durationMin: 120 });
-  await expect(page.getByTestId('change-difference')).toContainText('더 낼 금액6,000원');
+  await expect(page.getByTestId('change-difference')).toContainText('더 결제할 금액6,000원');
   await page.getByTestId('change-confirm').click();
   await expect(page.getByTestId('checkout-total')).toContainText('6,000원');
   expect((await booking.stored()).durationMin).toBe(90);
@@ -258,6 +276,6 @@ test('a cheaper change and a cancellation both appear on the statement', async (
     /변경 차액 환불-6,000원.*환불 완료/,
     /예약 취소 환불-9,000원.*오전 4:01환불 완료/,
   ]);
-  await expect(statement).toContainText('최종 낸 금액9,000원공급가액8,182원부가세818원');
+  await expect(statement).toContainText('최종 결제 금액9,000원공급가액8,182원부가세818원');
   expect(await booking.gatewayBook()).toEqual([[24000, 15000]]);
 });

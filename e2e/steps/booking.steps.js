@@ -35,19 +35,17 @@ export async function bookInApp(page, slot) {
   await expect(page.getByTestId('booking-confirmed')).toBeVisible();
 }
 
+const slotAt = ({ date = FRIDAY, time = '14:00', ...slot } = {}) => ({
+  start: `${date}T${time}:00+09:00`,
+  ...slot,
+});
+
 /** Holds the venue's first bay without the app, with the same defaults as `holdInApp`. */
-export function holdByApi(demo, { token }, venue, { date = FRIDAY, time = '14:00', ...slot } = {}) {
-  const start = `${date}T${time}:00+09:00`;
-  const body = { bayId: venue.bays[0].id, start, durationMin: 90, players: 2, ...slot };
+export function holdByApi(demo, { token }, venue, slot) {
+  const body = { bayId: venue.bays[0].id, durationMin: 90, players: 2, ...slotAt(slot) };
   return demo.call('POST', '/reservations', { token, body });
 }
 
-/** Holds and pays without the app, and resolves to the confirmed reservation. */
-export async function bookByApi(demo, player, venue, slot) {
-  const { token } = player;
-  const { id, priceKRW } = await holdByApi(demo, player, venue, slot);
-  const body = { purpose: 'reservation', refId: id, amountKRW: priceKRW };
-  const payment = await demo.call('POST', '/payments', { token, body });
-  await demo.call('POST', `/payments/${payment.id}/confirm`, { token, body: {} });
-  return demo.call('GET', `/reservations/${id}`, { token });
-}
+/** `demo.bookAndPay` for a slot as `holdByApi` takes it. */
+export const bookByApi = (demo, player, venue, slot) =>
+  demo.bookAndPay(player, venue, slotAt(slot));

@@ -1,14 +1,28 @@
-import { changeDifference, hasSameTimes } from '@screen-park-golf/domain/cancellation';
+import { DURATIONS_MIN, MAX_PLAYERS } from '@screen-park-golf/domain/booking';
+import { changeDifference } from '@screen-park-golf/domain/cancellation';
 import { startOptions } from '@screen-park-golf/domain/slots';
 import { toMs } from '@screen-park-golf/domain/time';
 import { isFree, nearestFreeStarts, overlaps } from './bookingTimes.helper';
+import { isSameSlot } from './reservation.helper';
+
+export const PLAYER_COUNTS = Array.from({ length: MAX_PLAYERS }, (_, index) => index + 1);
+
+/** What is usable of the values that a screen was opened with, which a link may have mangled. */
+export function usableChoice({ date, start, durationMin, players, bayId }) {
+  const usable = {
+    date,
+    start: toMs(start),
+    durationMin: DURATIONS_MIN.find((offered) => offered === durationMin),
+    players: PLAYER_COUNTS.find((offered) => offered === players),
+    bayId,
+  };
+  return Object.fromEntries(Object.entries(usable).filter(([, value]) => value));
+}
 
 const inChosenBay = (booking, { bayId }) => !bayId || booking.bayId === bayId;
 
 const isChoice = (booking, choice) =>
-  hasSameTimes(booking, choice) &&
-  booking.players === choice.players &&
-  inChosenBay(booking, choice);
+  isSameSlot(booking, { ...choice, bayId: choice.bayId ?? booking.bayId });
 
 /**
  * How the player's own bookings at a venue bear on a choice. A lone unpaid hold is `replaceable`:

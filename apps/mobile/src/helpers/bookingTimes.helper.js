@@ -1,7 +1,14 @@
 import { endOf } from '@screen-park-golf/domain/booking';
 import { openingDateOf } from '@screen-park-golf/domain/schedule';
 import { lastBookableDate, startOptions } from '@screen-park-golf/domain/slots';
-import { DAY_MS, HOUR_MS, koreanDate, koreanInstant, toMs } from '@screen-park-golf/domain/time';
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  koreanDate,
+  koreanInstant,
+  toMs,
+} from '@screen-park-golf/domain/time';
 
 const WEEK_MS = 7 * DAY_MS;
 const SUGGESTION_COUNT = 3;
@@ -17,6 +24,12 @@ export const bayNameOf = (bays, bayId) => bays.find(({ id }) => id === bayId)?.n
 
 /** The date under which a start is listed: the day before, when it is after midnight. */
 export const listedDateOf = (venue, start) => openingDateOf(venue, start) ?? koreanDate(start);
+
+/** `today` or `tomorrow` for an instant on either Korean date, else undefined. */
+export function nearDayOf(instant, now) {
+  const today = koreanDate(now);
+  return { [today]: 'today', [addDays(today, 1)]: 'tomorrow' }[koreanDate(instant)];
+}
 
 /** The first of the calendar's days that has room for a duration, or undefined. */
 export const firstFreeDate = (days, durationMin) =>

@@ -1,5 +1,17 @@
 import { isUpcoming, statusAt } from '@screen-park-golf/domain/booking';
-import { toMs } from '@screen-park-golf/domain/time';
+import { hasSameTimes } from '@screen-park-golf/domain/cancellation';
+import { toIso, toMs } from '@screen-park-golf/domain/time';
+
+/** The four things that a player books, from a reservation, a change or a choice. */
+export const slotOf = ({ bayId, start, durationMin, players }) => ({
+  bayId,
+  start: toIso(start),
+  durationMin,
+  players,
+});
+
+export const isSameSlot = (a, b) =>
+  hasSameTimes(a, b) && a.bayId === b.bayId && a.players === b.players;
 
 /**
  * What a reservation holds without having paid for it: itself, its pending change, or null.

@@ -1,4 +1,3 @@
-import { hasSameTimes } from '@screen-park-golf/domain/cancellation';
 import { totalOf } from '@screen-park-golf/domain/pricing';
 
 const SLOT_FIELDS = [
@@ -17,9 +16,6 @@ export const withChange = (reservation, change) => ({
   ...reservation,
   ...Object.fromEntries(SLOT_FIELDS.map((field) => [field, change[field]])),
 });
-
-export const isSameSlot = (a, b) =>
-  hasSameTimes(a, b) && a.bayId === b.bayId && a.players === b.players;
 
 /** Whether a payment is for the booking itself, and not for a change to it. */
 export const isFirstPayment = ({ paymentId }, payment) => !paymentId || paymentId === payment.id;

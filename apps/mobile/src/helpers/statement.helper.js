@@ -1,5 +1,6 @@
 import { splitVat } from '@screen-park-golf/domain/pricing';
 import { toMs } from '@screen-park-golf/domain/time';
+import { spacedCode } from './reservation.helper';
 import { isBeingChecked, moneyTotals } from './reservationMoney.helper';
 
 const SELLER_FIELDS = [
@@ -63,7 +64,7 @@ export function statementOf(reservation, config, { t, format }) {
         caption: t('statement.when'),
         value: `${format.fullDate(start)} ${format.timeRange(start, durationMin)}`,
       },
-      { caption: t('statement.code'), value: code },
+      { caption: t('statement.code'), value: spacedCode(code) },
     ],
     moves: moneyMoves(payments, { t, format }),
     total: { label: t('statement.net'), amountKRW: netKRW },

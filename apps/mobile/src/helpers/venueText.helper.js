@@ -1,5 +1,5 @@
 import { openingState } from '@screen-park-golf/domain/schedule';
-import { addDays, koreanDate } from '@screen-park-golf/domain/time';
+import { nearDayOf } from './bookingTimes.helper';
 
 /** `350m`, `1.2km` or `48km`: no more precise than a phone's position is. */
 export function distanceText(km) {
@@ -20,9 +20,8 @@ export function openingText(venue, now, { t, format }) {
   const closed = { tone: 'neutral', label: t('closed') };
   if (opensAt === null) return { ...closed, detail: t('closedForNow') };
 
-  const today = koreanDate(now);
-  const nearDays = { [today]: t('today'), [addDays(today, 1)]: t('tomorrow') };
-  const day = nearDays[koreanDate(opensAt)] ?? format.date(opensAt);
+  const nearDay = nearDayOf(opensAt, now);
+  const day = nearDay ? t(nearDay) : format.date(opensAt);
   return { ...closed, detail: t('opens', { day, time: format.time(opensAt) }) };
 }
 

@@ -1,8 +1,6 @@
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { forgetAttempt, useAttemptStore } from '../services/paymentAttempts';
-import { queryClient } from '../services/queryCache';
-
-const CHANGED_BY_PAYING = [cacheKeys.reservations, cacheKeys.tournaments, cacheKeys.payments];
+import { markStale } from '../services/queryCache';
 
 /** This device's attempt to pay for a reservation or entry, until its outcome has been told. */
 export const usePaymentAttempt = (refId) => useAttemptStore(({ attempts }) => attempts[refId]);
@@ -10,5 +8,5 @@ export const usePaymentAttempt = (refId) => useAttemptStore(({ attempts }) => at
 /** Ends an attempt whose outcome the player has been told, and refreshes what it touched. */
 export function closeAttempt(refId) {
   forgetAttempt(refId);
-  CHANGED_BY_PAYING.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+  markStale(cacheKeys.reservations, cacheKeys.tournaments, cacheKeys.payments);
 }

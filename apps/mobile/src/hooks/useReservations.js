@@ -1,9 +1,8 @@
 import { toMs } from '@screen-park-golf/domain/time';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { pagedItems } from '../helpers/paging.helper';
 import { listWithReservation } from '../helpers/reservation.helper';
+import { queryClient } from '../services/queryCache';
 import { fetchReservation, fetchReservations } from '../services/reservations.api';
 import { serverNow } from '../services/serverClock';
 import { usePagedQuery, useScreenQuery } from './useScreenQuery';
@@ -15,8 +14,6 @@ const VIEWS = ['upcoming', 'past'];
  * @param {'upcoming' | 'past'} view
  */
 export function useReservationList(view) {
-  const queryClient = useQueryClient();
-
   async function fetchPage(cursor, signal) {
     const askedAt = Date.now();
     const page = await fetchReservations(view, cursor, signal);
@@ -41,7 +38,7 @@ export function useLastReservation() {
     .sort((a, b) => toMs(b.createdAt) - toMs(a.createdAt))[0];
 }
 
-function findListed(queryClient, reservationId) {
+function findListed(reservationId) {
   return VIEWS.flatMap((view) =>
     pagedItems(queryClient.getQueryData(cacheKeys.reservationList(view))),
   ).find(({ id }) => id === reservationId);
@@ -49,53 +46,28 @@ function findListed(queryClient, reservationId) {
 
 /** One reservation. A copy in either list shows at once, also offline, and is then refreshed. */
 export function useReservation(reservationId, options) {
-  const queryClient = useQueryClient();
-
   return useScreenQuery({
     queryKey: cacheKeys.reservation(reservationId),
     queryFn: ({ signal }) => fetchReservation(reservationId, signal),
     enabled: Boolean(reservationId),
-    initialData: () => findListed(queryClient, reservationId),
+    initialData: () => findListed(reservationId),
     initialDataUpdatedAt: 0,
     ...options,
   });
 }
 
-/** Gives a function that marks the lists and free times as out of date. */
-export function useRefreshBookings() {
-  const queryClient = useQueryClient();
+/** Shows a reservation returned by a write on every screen at once, ahead of the refetch. */
+export function storeReservation(reservation) {
+  const queryKey = cacheKeys.reservation(reservation.id);
+  // A read that began before the write would put the old state back.
+  queryClient.cancelQueries({ queryKey });
+  queryClient.cancelQueries({ queryKey: cacheKeys.reservationLists });
 
-  return useCallback(() => {
-    queryClient.invalidateQueries({ queryKey: cacheKeys.reservationLists });
-    queryClient.invalidateQueries({ queryKey: cacheKeys.allAvailability });
-  }, [queryClient]);
+  queryClient.setQueryData(queryKey, reservation);
+  for (const view of VIEWS) {
+    queryClient.setQueryData(
+      cacheKeys.reservationList(view),
+      (list) => list && listWithReservation(list, view, reservation, serverNow()),
+    );
+  }
 }
-
-/** Gives a function that shows a reservation returned by a write on every screen at once. */
-export function useStoreReservation() {
-  const queryClient = useQueryClient();
-  const refreshBookings = useRefreshBookings();
-
-  return useCallback(
-    (reservation) => {
-      const queryKey = cacheKeys.reservation(reservation.id);
-      // A read that began before the write would put the old state back.
-      queryClient.cancelQueries({ queryKey });
-      queryClient.cancelQueries({ queryKey: cacheKeys.reservationLists });
-
-      queryClient.setQueryData(queryKey, reservation);
-      for (const view of VIEWS) {
-        queryClient.setQueryData(
-          cacheKeys.reservationList(view),
-          (list) => list && listWithReservation(list, view, reservation, serverNow()),
-        );
-      }
-      refreshBookings();
-    },
-    [queryClient, refreshBookings],
-  );
-}
-
-/** A mutation whose call answers with a reservation. A failure may mean that the lists are old. */
-export const useReservationWrite = (mutationFn) =>
-  useMutation({ mutationFn, onSuccess: useStoreReservation(), onError: useRefreshBookings() });

@@ -1,11 +1,25 @@
 import { isUpcoming } from '@screen-park-golf/domain/booking';
 import { toMs } from '@screen-park-golf/domain/time';
 import { useEffect, useReducer } from 'react';
+import { cacheKeys } from '../constants/cacheKeys.constants';
 import { pagedItems } from '../helpers/paging.helper';
 import { unpaidHoldOf } from '../helpers/reservation.helper';
+import { markStale } from '../services/queryCache';
 import { serverNow } from '../services/serverClock';
-import { useRefreshBookings, useReservationList } from './useReservations';
+import { useReservationList } from './useReservations';
 import { useServerNow } from './useServerNow';
+
+/** Every page, since the last may have an unpaid hold. Booking reaches only a month ahead. */
+function useWholeList() {
+  const query = useReservationList('upcoming');
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage({ cancelRefetch: false });
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return query;
+}
 
 /** The server's time, read each minute and at the moment when the next unpaid hold lapses. */
 function useNowThroughHolds(reservations) {
@@ -30,16 +44,15 @@ function useNowThroughHolds(reservations) {
  * @returns {{query: object, now: number, reservations: object[], unpaid: object[]}}
  */
 export function useUpcoming() {
-  const query = useReservationList('upcoming');
-  const refreshBookings = useRefreshBookings();
+  const query = useWholeList();
   const listed = pagedItems(query.data);
   const now = useNowThroughHolds(listed);
 
   const reservations = listed.filter((reservation) => isUpcoming(reservation, now));
   const someEnded = reservations.length < listed.length;
   useEffect(() => {
-    if (someEnded) refreshBookings();
-  }, [someEnded, refreshBookings]);
+    if (someEnded) markStale(cacheKeys.reservationLists, cacheKeys.allAvailability);
+  }, [someEnded]);
 
   const unpaid = reservations.filter((reservation) => unpaidHoldOf(reservation, now));
   return { query, now, reservations, unpaid };

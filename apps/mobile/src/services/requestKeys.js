@@ -12,7 +12,7 @@ const remember = (action, write) => useUnansweredWrites.setState({ [action]: wri
  * Sends a write under a request key that is on the device before the request leaves. The same
  * request reuses the key until the server answers, so a lost reply cannot make it happen twice.
  * @param {string} action such as `hold`
- * @param {object} request everything that tells one such write from another
+ * @param {*} request everything that tells one such write from another
  * @param {(key: string, repeated: boolean) => Promise} send
  */
 export async function sendWithSavedKey(action, request, send) {
@@ -26,7 +26,8 @@ export async function sendWithSavedKey(action, request, send) {
     await remember(action, null);
     return result;
   } catch (error) {
-    if (!error.outcomeUnknown) await remember(action, null);
+    // A request that was turned away at the door says nothing about an earlier one.
+    if (!error.outcomeUnknown && error.code !== 'rate_limited') await remember(action, null);
     throw error;
   }
 }

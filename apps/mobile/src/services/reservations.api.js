@@ -20,15 +20,14 @@ export const fetchCancellationQuote = (reservationId, signal) =>
   http.get(`${reservationPath(reservationId)}/cancellation`, { signal });
 
 /** @param {{bayId: string, start: string, durationMin: number, players: number}} slot */
-export const holdSlot = (slot, key) => http.post('/reservations', slot, withRequestKey(key));
+export const postHold = (slot, key) => http.post('/reservations', slot, withRequestKey(key));
 
 /** @param {object} change any of a slot's fields, and `expectedDifferenceKRW` */
-export const changeReservation = (reservationId, change, key) =>
+export const patchReservation = (reservationId, change, key) =>
   http.patch(reservationPath(reservationId), change, withRequestKey(key));
 
-export const cancelReservation = (reservationId, expectedRefundKRW, key) =>
+export const postCancellation = (reservationId, expectedRefundKRW, key) =>
   http.post(`${reservationPath(reservationId)}/cancel`, { expectedRefundKRW }, withRequestKey(key));
 
-/** Lets go of an unpaid hold or an unpaid change. It can never cancel a paid booking. */
-export const releaseHold = (reservationId, key) =>
+export const postRelease = (reservationId, key) =>
   http.post(`${reservationPath(reservationId)}/release`, {}, withRequestKey(key));

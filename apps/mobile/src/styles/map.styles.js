@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { LABEL_SIZE } from '../helpers/mapLabels.helper';
 import { mapColours } from '../theme/mapColours';
 import { MIN_TARGET, palette, radius, space } from '../theme/tokens';
@@ -7,7 +7,8 @@ const PIN_SIZE = 38;
 
 export const mapStyles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginBottom: space.md },
-  hidden: { display: 'none' },
+  // iOS would destroy the map's native view under `display: 'none'`.
+  hidden: Platform.select({ web: { display: 'none' }, default: { height: 0, overflow: 'hidden' } }),
   list: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
   results: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xl },
   edgeToEdge: { gap: 0, padding: 0, overflow: 'hidden' },

@@ -1,4 +1,4 @@
-import { endOf, HOLD_MS, isUpcoming } from '@screen-park-golf/domain/booking';
+import { endOf, isUpcoming } from '@screen-park-golf/domain/booking';
 import {
   availabilityOf,
   bookableDates,
@@ -7,30 +7,17 @@ import {
   summariseDay,
 } from '@screen-park-golf/domain/slots';
 import { koreanDate, toIso, toMs } from '@screen-park-golf/domain/time';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../src/constants/routes.constants';
 import { fakeApi, page, refusal } from './fakeApi';
-import { aReservation, aVenue, NOW } from './records';
-import { renderApp } from './renderApp';
+import { anUnpaidHold } from './fakeTill';
+import { aVenue, NOW } from './records';
+import { renderApp, settle } from './renderApp';
 
 export const FRIDAY = '2027-01-08';
 
 /** The instant of a Korean `HH:mm`. */
 export const at = (time, date = FRIDAY) => toIso(toMs(`${date}T${time}:00+09:00`));
-
-const HOLD_ENDS = toIso(toMs(NOW) + HOLD_MS);
-
-/** `aReservation`, held since `NOW` and not yet paid. */
-export const aHold = (overrides) =>
-  aReservation({
-    status: 'pending_payment',
-    holdExpiresAt: HOLD_ENDS,
-    heldUntil: HOLD_ENDS,
-    blockPrices: [6000, 6000, 6000],
-    netPaidKRW: 0,
-    paymentId: null,
-    ...overrides,
-  });
 
 /**
  * Answers the booking calls for one venue with the domain's own rules.
@@ -61,7 +48,7 @@ export function serveBays({ reservations = [], holidays = {}, ...overrides } = {
     if (taken().some(clashes)) return refusal(409, 'slot_taken');
 
     const bayName = venue.bays.find(({ id }) => id === body.bayId).name;
-    const held = aHold({
+    const held = anUnpaidHold({
       id: `hold-${answered.size + 1}`,
       ...body,
       bayName,
@@ -81,6 +68,7 @@ export function serveBays({ reservations = [], holidays = {}, ...overrides } = {
     return find(params.id);
   }
 
+  fakeApi.on('GET /venues', page([{ ...venue, bays: undefined, rates: undefined }]));
   fakeApi.on('GET /venues/:id', venue);
   fakeApi.on('GET /venues/:id/availability', ({ query }) => day(query.date));
   fakeApi.on('GET /venues/:id/calendar', () => ({
@@ -104,8 +92,8 @@ export function serveBays({ reservations = [], holidays = {}, ...overrides } = {
 }
 
 async function pressFound(finding) {
-  const element = await finding;
-  await act(async () => fireEvent.press(element));
+  fireEvent.press(await finding);
+  await settle();
 }
 
 /** Waits for each test id in turn, and presses it. */

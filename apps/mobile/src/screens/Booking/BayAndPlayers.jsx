@@ -8,10 +8,10 @@ import { Icon } from '../../components/Icon';
 import { OptionRow } from '../../components/OptionRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Tappable } from '../../components/Tappable';
+import { PLAYER_COUNTS } from '../../helpers/bookingOffer.helper';
 import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
 import { controlStyles } from '../../styles/controls.styles';
 import { layoutStyles } from '../../styles/layout.styles';
-import { PLAYER_COUNTS } from './useBookingChoice';
 
 /** A field that opens its options in a sheet. `options` are `{value}` with an `OptionRow`'s props. */
 function SheetSelect({ label, title, hint, value, options, onChange, testID }) {

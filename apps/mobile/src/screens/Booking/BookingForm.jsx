@@ -4,7 +4,7 @@ import { Page } from '../../components/Page';
 import { QueryView } from '../../components/QueryView';
 import { offerFor, ownTimeOf } from '../../helpers/bookingOffer.helper';
 import { priceOfDuration } from '../../helpers/bookingTimes.helper';
-import { useUnansweredHold } from '../../hooks/useHoldSlot';
+import { useUnansweredHold } from '../../hooks/useReservationWrites';
 import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useUpcoming } from '../../hooks/useUpcoming';
 import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
@@ -47,6 +47,10 @@ export function BookingForm({ venue, original, preset }) {
     day && priceOfDuration(day, { ...choice, durationMin, now, movable: own.movable });
   // The day's bays are the freshest, and the venue list's copy of a venue has none.
   const bays = day?.bays ?? venue.bays ?? [];
+  // An organiser's four holds would push the whole form off the screen.
+  const [firstHoldCard, ...otherHoldCards] = unpaid.map((held) => (
+    <UnpaidHoldCard key={held.id} reservation={held} now={now} />
+  ));
 
   return (
     <Page
@@ -69,11 +73,7 @@ export function BookingForm({ venue, original, preset }) {
         />
       }
     >
-      {original ? (
-        <OriginalNotice reservation={original} />
-      ) : (
-        unpaid.map((held) => <UnpaidHoldCard key={held.id} reservation={held} now={now} />)
-      )}
+      {original ? <OriginalNotice reservation={original} /> : firstHoldCard}
       <QueryView query={calendar} skeleton={<TimesSkeleton />}>
         {({ days, today }) => (
           <View style={styles.form}>
@@ -98,6 +98,7 @@ export function BookingForm({ venue, original, preset }) {
           </View>
         )}
       </QueryView>
+      {!original && otherHoldCards}
       {next.question && <ReplaceHoldSheet choice={choice} bays={bays} {...next.question} />}
     </Page>
   );

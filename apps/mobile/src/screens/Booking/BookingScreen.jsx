@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AwaitedPage } from '../../components/AwaitedPage';
 import { EmptyView } from '../../components/EmptyView';
 import { Page } from '../../components/Page';
+import { usableChoice } from '../../helpers/bookingOffer.helper';
 import { useReservation } from '../../hooks/useReservations';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useVenue } from '../../hooks/useVenues';
 import { BookingForm } from './BookingForm';
 
-function ChangeForm({ venue, reservationId }) {
+function ChangeForm({ venue, reservationId, preset }) {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const query = useReservation(reservationId);
@@ -20,7 +21,11 @@ function ChangeForm({ venue, reservationId }) {
     <AwaitedPage query={query} title={t('changeTitle')}>
       {(original) =>
         original.status === 'confirmed' && isChangeable(original, now) ? (
-          <BookingForm venue={venue} original={original} preset={original} />
+          <BookingForm
+            venue={venue}
+            original={original}
+            preset={{ ...original, ...usableChoice(preset) }}
+          />
         ) : (
           <Page title={t('changeTitle')}>
             <EmptyView
@@ -48,7 +53,7 @@ export function BookingScreen({ route }) {
     <AwaitedPage key={JSON.stringify(route.params)} query={query} title={t('title')}>
       {(venue) =>
         changeOf ? (
-          <ChangeForm venue={venue} reservationId={changeOf} />
+          <ChangeForm venue={venue} reservationId={changeOf} preset={preset} />
         ) : (
           <BookingForm venue={venue} preset={preset} />
         )

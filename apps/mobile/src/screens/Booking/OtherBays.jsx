@@ -10,18 +10,17 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { ROUTES } from '../../constants/routes.constants';
-import { bayStateAt } from '../../helpers/bookingOffer.helper';
+import { bayStateAt, PLAYER_COUNTS } from '../../helpers/bookingOffer.helper';
 import { isFree, listedDateOf, nearestBaysFirst } from '../../helpers/bookingTimes.helper';
 import { useDayAvailability } from '../../hooks/useAvailability';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useHoldFirstFreeBay, useUnansweredHold } from '../../hooks/useHoldSlot';
+import { useHoldFirstFreeBay, useUnansweredHold } from '../../hooks/useReservationWrites';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useOnline } from '../../hooks/useOnline';
 import { useSlotText } from '../../hooks/useSlotText';
 import { useUpcoming } from '../../hooks/useUpcoming';
 import { bookingFormStyles as styles } from '../../styles/bookingForm.styles';
 import { ChipGrid } from './ChipGrid';
-import { PLAYER_COUNTS } from './useBookingChoice';
 
 function Choices({ label, columns, children }) {
   const largeText = useLargeText();

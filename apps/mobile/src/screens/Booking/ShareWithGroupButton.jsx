@@ -3,23 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { groupMessage, groupOf } from '../../helpers/groupMessage.helper';
 import { useFormat } from '../../hooks/useFormat';
-import { useToast } from '../../hooks/useToast';
+import { useShareText } from '../../hooks/useShareText';
 import { useUpcoming } from '../../hooks/useUpcoming';
 import { useVenue } from '../../hooks/useVenues';
-import { shareText } from '../../platform/shareText';
 
 /** Shares the date, every bay booked for that time, each person's share and the way there. */
 export function ShareWithGroupButton({ reservation, ...props }) {
   const { t } = useTranslation('booking');
   const format = useFormat();
-  const toast = useToast();
+  const shareText = useShareText(t('group.copied'));
   const { data: venue } = useVenue(reservation.venueId);
   const { reservations } = useUpcoming();
 
-  async function share() {
-    const message = groupMessage(groupOf(reservation, reservations), venue, { t, format });
-    if ((await shareText(message)) === 'copied') toast(t('group.copied'));
-  }
+  const share = () =>
+    shareText(groupMessage(groupOf(reservation, reservations), venue, { t, format }));
 
   return (
     <Button

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { ROUTES } from '../../constants/routes.constants';
 import { unpaidHoldOf } from '../../helpers/reservation.helper';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useReleaseHold } from '../../hooks/useHoldSlot';
+import { useReleaseHold } from '../../hooks/useReservationWrites';
 import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useOnline } from '../../hooks/useOnline';
 import { useSlotText } from '../../hooks/useSlotText';
@@ -23,17 +23,17 @@ export function UnpaidHoldCard({ reservation, now }) {
   const navigation = useNavigation();
   const slotText = useSlotText();
   const errorText = useErrorText('reservations');
-  const toast = useToast();
+  const showToast = useToast();
   const online = useOnline();
-  const release = useReleaseHold();
+  const release = useReleaseHold(reservation.id);
   const beingPaid = useIsBeingPaid(reservation);
 
   const hold = unpaidHoldOf(reservation, now);
   const kind = hold === reservation ? 'hold' : 'change';
   // The card is gone before `mutate` would call back. A failure shows through `release.error`.
   const letGo = () =>
-    release.mutateAsync(reservation.id).then(
-      () => toast(t(`${kind}.released`)),
+    release.mutateAsync().then(
+      () => showToast(t(`${kind}.released`)),
       () => {},
     );
 

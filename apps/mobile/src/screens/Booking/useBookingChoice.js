@@ -1,25 +1,12 @@
-import { DURATIONS_MIN, MAX_PLAYERS } from '@screen-park-golf/domain/booking';
-import { koreanDate, toMs } from '@screen-park-golf/domain/time';
+import { DURATIONS_MIN } from '@screen-park-golf/domain/booking';
+import { koreanDate } from '@screen-park-golf/domain/time';
 import { useState } from 'react';
+import { usableChoice } from '../../helpers/bookingOffer.helper';
 import { firstFreeDate, listedDateOf } from '../../helpers/bookingTimes.helper';
 import { useBookingCalendar, useDayAvailability } from '../../hooks/useAvailability';
 import { useLastReservation } from '../../hooks/useReservations';
 
-export const PLAYER_COUNTS = Array.from({ length: MAX_PLAYERS }, (_, index) => index + 1);
-
 const FIRST_BOOKING = { durationMin: DURATIONS_MIN[0], players: 2 };
-
-/** What is usable of the values that the screen was opened with, which a link may have mangled. */
-function usableChoice({ date, start, durationMin, players, bayId }) {
-  
-  return {
-    date,
-start: toMs(start) || null,
-    durationMin: DURATIONS_MIN.find((offered) => offered === durationMin),
-    players: PLAYER_COUNTS.find((offered) => offered === players),
-    bayId,
-  };
-}
 
 /**
  * The five things that a player chooses. What they have not touched follows their last booking
@@ -35,11 +22,11 @@ export function useBookingChoice(venue, preset, now) {
   const days = calendar.data?.days ?? [];
   const durationMin = picked.durationMin ?? usual.durationMin;
   const pickedDate = picked.start ? listedDateOf(venue, picked.start) : picked.date;
-const onSale = days.some((day) => day.date === pickedDate);
+  const onSale = days.some((day) => day.date === pickedDate);
   const date = onSale ? pickedDate : (firstFreeDate(days, durationMin) ?? days[0]?.date);
   const choice = {
     date,
-    start: onSale ? picked.start : null,
+    start: (onSale && picked.start) || null,
     durationMin,
     players: picked.players ?? usual.players,
     bayId: picked.bayId ?? null,

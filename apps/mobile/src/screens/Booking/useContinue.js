@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { toIso } from '@screen-park-golf/domain/time';
 import { useState } from 'react';
 import { ROUTES } from '../../constants/routes.constants';
 import { baysBeside } from '../../helpers/bookingOffer.helper';
-import { useHoldFirstFreeBay } from '../../hooks/useHoldSlot';
+import { slotOf } from '../../helpers/reservation.helper';
+import { useHoldFirstFreeBay } from '../../hooks/useReservationWrites';
 import { haptics } from '../../platform/haptics';
 
 /**
@@ -31,10 +31,7 @@ export function useContinue({ venue, choice, own, offer }) {
     if (offer.kind === 'hold') return own.replaceable ? setAsking(true) : hold(offer.bayIds);
     navigation.navigate(ROUTES.ChangeReview, {
       reservationId: own.original.id,
-      bayId: offer.bayId,
-      start: toIso(start),
-      durationMin,
-      players,
+      ...slotOf({ ...choice, bayId: offer.bayId }),
     });
   }
 

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ReservationRecap } from '../../components/ReservationRecap';
 import { ROUTES } from '../../constants/routes.constants';
 import { refundWarning } from '../../helpers/refundWarning.helper';
-import { standingOf } from '../../helpers/reservation.helper';
+import { isSameSlot, standingOf } from '../../helpers/reservation.helper';
 import {
   isBeingChecked,
   isFirstPayment,
-  isSameSlot,
   withChange,
   withPayment,
 } from '../../helpers/reservationMoney.helper';
 import { useEndFlow } from '../../hooks/useEndFlow';
 import { useFormat } from '../../hooks/useFormat';
-import { useStoreReservation } from '../../hooks/useReservations';
+import { storeReservation } from '../../hooks/useReservations';
 import { useServerNow } from '../../hooks/useServerNow';
 import { AnotherBayButton } from '../Booking/AnotherBayButton';
 import { CheckoutFrame } from './CheckoutFrame';
@@ -35,7 +34,6 @@ export function ReservationCheckout({ reservation }) {
   const format = useFormat();
   const now = useServerNow(1000);
   const endFlow = useEndFlow();
-  const storeReservation = useStoreReservation();
   const change = useUnpaidChange(reservation);
   const renewal = useRenewal(reservation, change);
 

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ROUTES } from '../../constants/routes.constants';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useHoldSlot } from '../../hooks/useHoldSlot';
-import { useChangeReservation } from '../../hooks/useReservationEdits';
-
-const SLOT_IS_GONE = ['slot_taken', 'not_bookable', 'amount_changed'];
+import { useChangeReservation, useHoldSlot } from '../../hooks/useReservationWrites';
+import { useDetour } from '../Reservations/useDetour';
 
 /**
  * The button after an expired hold: it holds the same slot again or, once that has proved
- * impossible, leads to choosing another.
+ * impossible, leads elsewhere.
  * @param {object} [change] the lapsed change, if that is what was being paid for
  */
 export function useRenewal(reservation, change) {
@@ -19,25 +16,20 @@ export function useRenewal(reservation, change) {
   const holdAgain = useHoldSlot();
   const changeAgain = useChangeReservation(reservation.id);
   const { error, isPending, mutate } = change ? changeAgain : holdAgain;
-  const slot = change ?? reservation;
+  // Booking is where a new difference is shown, so that too leads back to the times.
+  const code = error?.code === 'amount_changed' ? 'not_bookable' : error?.code;
+  const detour = useDetour(reservation, change, code);
 
   const renew = () =>
-    mutate(slot, { onSuccess: ({ id }) => navigation.setParams({ reservationId: id }) });
-
-  const chooseAnother = () =>
-    navigation.popTo(ROUTES.Booking, {
-      venueId: reservation.venueId,
-      start: slot.start,
-      durationMin: slot.durationMin,
-      players: slot.players,
-      ...(change && { changeOf: reservation.id }),
+    mutate(change ?? reservation, {
+      onSuccess: ({ id }) => navigation.setParams({ reservationId: id }),
     });
 
-  const gone = SLOT_IS_GONE.includes(error?.code);
   return {
-    label: t(gone ? 'chooseAnother' : 'holdAgain'),
-    onPress: gone ? chooseAnother : renew,
+    label: t('holdAgain'),
+    onPress: renew,
     busy: isPending,
     error: error && errorText(error),
+    ...detour,
   };
 }

@@ -9,7 +9,7 @@ import { VenueDirections } from './VenueDirections';
 export function DirectionsButton({ venueId }) {
   const { t } = useTranslation('directions');
   const { data: venue, isFetching, refetch } = useVenue(venueId);
-  const show = useToast();
+  const showToast = useToast();
 
   if (venue) return <VenueDirections venue={venue} />;
   return (
@@ -19,7 +19,7 @@ export function DirectionsButton({ venueId }) {
       label={t('directions')}
       busy={isFetching}
       onPress={() => {
-        show(t('venueUnknown'));
+        showToast(t('venueUnknown'));
         refetch();
       }}
     />

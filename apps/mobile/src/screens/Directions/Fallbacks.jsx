@@ -9,11 +9,11 @@ import { openUrl } from '../../platform/links';
 /** The chosen app did not open, so the route went to the browser. */
 export function OpenedInBrowser({ app, storePage, onChoose }) {
   const { t } = useTranslation('directions');
-  const show = useToast();
+  const showToast = useToast();
   const name = t(`apps.${app}`);
 
   async function install() {
-    if (!(await openUrl(storePage))) show(t('cannotOpenStore'));
+    if (!(await openUrl(storePage))) showToast(t('cannotOpenStore'));
   }
 
   return (

@@ -88,7 +88,7 @@ export function MapScreen({ navigation }) {
         <SearchResults results={results} onRegionPress={showRegion} onVenuePress={openVenue} />
       )}
       {/* Hidden, not removed, so that the map is as it was when a search is abandoned. */}
-      <View style={results ? styles.hidden : layoutStyles.fill}>
+      <View aria-hidden={Boolean(results)} style={results ? styles.hidden : layoutStyles.fill}>
         <FlatList
           ref={list}
           testID="venue-list"

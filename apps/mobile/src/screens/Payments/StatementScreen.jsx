@@ -15,9 +15,8 @@ import { statementOf, statementText } from '../../helpers/statement.helper';
 import { useFormat } from '../../hooks/useFormat';
 import { useRefreshVisible } from '../../hooks/useRefreshVisible';
 import { useServerConfig } from '../../hooks/useServerConfig';
-import { useToast } from '../../hooks/useToast';
+import { useShareText } from '../../hooks/useShareText';
 import { useWatchedReservation } from '../../hooks/useWatchedReservation';
-import { shareText } from '../../platform/shareText';
 import { MoneyMove } from './MoneyMove';
 
 const asRow = (row) => <DetailRow key={row.caption} {...row} />;
@@ -25,7 +24,7 @@ const asRow = (row) => <DetailRow key={row.caption} {...row} />;
 function Statement({ reservation }) {
   const { t } = useTranslation('payments');
   const format = useFormat();
-  const showToast = useToast();
+  const shareText = useShareText(t('statement.copied'));
   const refresh = useRefreshVisible();
   const config = useServerConfig();
   const statement = statementOf(reservation, config.data, { t, format });
@@ -38,11 +37,6 @@ function Statement({ reservation }) {
     );
   }
 
-  async function share() {
-    const outcome = await shareText(statementText(statement, { t, format }));
-    if (outcome === 'copied') showToast(t('statement.copied'));
-  }
-
   return (
     <Page
       testID="statement"
@@ -53,7 +47,7 @@ function Statement({ reservation }) {
           testID="statement-share"
           icon={mdiShareVariant}
           label={t('statement.share')}
-          onPress={share}
+          onPress={() => shareText(statementText(statement, { t, format }))}
         />
       }
     >

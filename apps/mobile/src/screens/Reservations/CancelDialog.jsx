@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useCancellationQuote } from '../../hooks/useCancellationQuote';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
-import { useCancelReservation } from '../../hooks/useReservationEdits';
+import { useCancelReservation } from '../../hooks/useReservationWrites';
 import { useEditErrorText } from './useEditErrorText';
 
 /** Shows the refund, and cancels for exactly that amount or not at all. */

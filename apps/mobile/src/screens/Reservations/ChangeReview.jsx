@@ -10,18 +10,17 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ROUTES } from '../../constants/routes.constants';
 import { refundWarning } from '../../helpers/refundWarning.helper';
-import { isSameSlot } from '../../helpers/reservationMoney.helper';
+import { isSameSlot } from '../../helpers/reservation.helper';
 import { useEndFlow } from '../../hooks/useEndFlow';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
-import { useChangeReservation } from '../../hooks/useReservationEdits';
+import { useChangeReservation } from '../../hooks/useReservationWrites';
 import { useServerNow } from '../../hooks/useServerNow';
 import { ChangeComparison } from './ChangeComparison';
+import { useDetour } from './useDetour';
 import { useEditErrorText } from './useEditErrorText';
 
 const DIRECTIONS = { 1: 'dearer', 0: 'even', '-1': 'cheaper' };
-const PICK_AGAIN = ['slot_taken', 'not_bookable'];
-const GIVE_UP = ['too_late', 'not_changeable'];
 
 /** Moves on when the reservation shows the change, which also covers an answer that was lost. */
 function useFollowChange(reservation, { variables: sent, isSuccess, error }) {
@@ -51,8 +50,6 @@ export function ChangeReview({ reservation, wanted }) {
   const { t } = useTranslation('reservationDetail');
   const format = useFormat();
   const errorText = useEditErrorText();
-  const navigation = useNavigation();
-  const endFlow = useEndFlow();
   const now = useServerNow();
   const online = useOnline();
   const change = useChangeReservation(reservation.id);
@@ -64,28 +61,21 @@ export function ChangeReview({ reservation, wanted }) {
   const direction = DIRECTIONS[Math.sign(differenceKRW)];
   const newPriceKRW = reservation.netPaidKRW + differenceKRW;
   const warning = refundWarning({ ...wanted, netPaidKRW: newPriceKRW }, now, { t, format });
-  const possible = ![...PICK_AGAIN, ...GIVE_UP].includes(error?.code) && forSale;
+  const detour = useDetour(reservation, wanted, forSale ? error?.code : 'not_bookable');
 
-  function nextStep() {
-    if (GIVE_UP.includes(error?.code)) {
-      const reservationId = reservation.id;
-      const onPress = () => endFlow(ROUTES.ReservationDetail, { reservationId });
-      return { testID: 'change-leave', label: t('review.leave'), onPress };
-    }
-    if (!possible) {
-      const onPress = () => navigation.goBack();
-      return { testID: 'change-leave', label: t('checkout:chooseAnother'), onPress };
-    }
-    return {
-      testID: 'change-confirm',
-      label: t(`review.confirm.${direction}`),
-      amount: Math.abs(differenceKRW) || null,
-      busy: change.isPending,
-      busyLabel: t('review.busy'),
-      disabled: !online,
-      onPress: () => change.mutate({ ...wanted, differenceKRW }),
-    };
-  }
+  const footer = detour ? (
+    <Button testID="change-leave" {...detour} />
+  ) : (
+    <Button
+      testID="change-confirm"
+      label={t(`review.confirm.${direction}`)}
+      amount={Math.abs(differenceKRW) || null}
+      busy={change.isPending}
+      busyLabel={t('review.busy')}
+      disabled={!online}
+      onPress={() => change.mutate({ ...wanted, differenceKRW })}
+    />
+  );
 
   // The key returns to the top, where the error is, each time there is a new one.
   return (
@@ -94,13 +84,13 @@ export function ChangeReview({ reservation, wanted }) {
       testID="change-review"
       title={t('review.title')}
       steps={{ current: 2, total: 3 }}
-      footer={<Button {...nextStep()} />}
+      footer={footer}
     >
       {error && <Notice testID="change-error" tone="bad" message={errorText(error)} />}
       {!online && <Notice tone="neutral" message={t('common:needsConnection')} />}
-      {possible && warning && <Notice tone="waiting" {...warning} />}
+      {!detour && warning && <Notice tone="waiting" {...warning} />}
       <ChangeComparison current={reservation} wanted={wanted} />
-      {possible && (
+      {!detour && (
         <Card>
           <AmountLine label={t('review.newPrice')} amountKRW={newPriceKRW} />
           <AmountLine label={t('checkout:alreadyPaid')} amountKRW={reservation.netPaidKRW} />

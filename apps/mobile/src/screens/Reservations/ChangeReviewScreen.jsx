@@ -2,7 +2,9 @@ import { startOptions } from '@screen-park-golf/domain/slots';
 import { toMs } from '@screen-park-golf/domain/time';
 import { useTranslation } from 'react-i18next';
 import { AwaitedPage } from '../../components/AwaitedPage';
-import { listedDateOf } from '../../helpers/bookingTimes.helper';
+import { usableChoice } from '../../helpers/bookingOffer.helper';
+import { bayNameOf, listedDateOf } from '../../helpers/bookingTimes.helper';
+import { slotOf } from '../../helpers/reservation.helper';
 import { useDayAvailability } from '../../hooks/useAvailability';
 import { useReservation } from '../../hooks/useReservations';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -14,7 +16,7 @@ function priced(slot, availability, now) {
   const options = startOptions(availability, { durationMin: slot.durationMin, now });
   return {
     ...slot,
-    bayName: availability.bays.find(({ id }) => id === slot.bayId)?.name,
+    bayName: bayNameOf(availability.bays, slot.bayId),
     priceKRW: options.find(({ start }) => start === toMs(slot.start))?.priceKRW,
   };
 }
@@ -44,8 +46,7 @@ export function ChangeReviewScreen({ route }) {
     <AwaitedPage query={current.data ? venueQuery : current} title={title}>
       {(venue) => {
         // As on the server, whatever is left out stays as it is.
-        const { bayId, start, durationMin, players } = { ...current.data, ...choice };
-        const slot = { bayId, start, durationMin, players };
+        const slot = slotOf({ ...current.data, ...usableChoice(choice) });
         return <PricedChange title={title} reservation={current.data} venue={venue} slot={slot} />;
       }}
     </AwaitedPage>

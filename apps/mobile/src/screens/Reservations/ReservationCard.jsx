@@ -1,7 +1,7 @@
 import { mdiChevronRight } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { isUpcoming } from '@screen-park-golf/domain/booking';
-import { addDays, koreanClock, koreanDate } from '@screen-park-golf/domain/time';
+import { koreanClock } from '@screen-park-golf/domain/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { ReservationBadge } from '../../components/ReservationBadge';
 import { Tappable } from '../../components/Tappable';
 import { ROUTES } from '../../constants/routes.constants';
+import { nearDayOf } from '../../helpers/bookingTimes.helper';
 import { spacedCode } from '../../helpers/reservation.helper';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -20,8 +21,7 @@ import { palette } from '../../theme/tokens';
 function DayColumn({ start, now, upcoming }) {
   const { t } = useTranslation('reservations');
   const format = useFormat();
-  const today = koreanDate(now);
-  const nearDay = { [today]: 'today', [addDays(today, 1)]: 'tomorrow' }[koreanDate(start)];
+  const nearDay = nearDayOf(start, now);
   const year = koreanClock(start).year();
 
   return (

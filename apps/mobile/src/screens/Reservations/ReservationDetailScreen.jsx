@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitedPage } from '../../components/AwaitedPage';
 import { BookingCode } from '../../components/BookingCode';
@@ -35,11 +35,7 @@ function ReservationDetail({ reservation, changedKRW }) {
       {checking ? (
         <OutcomeNotice stage="checking" />
       ) : (
-        <StandingNotice
-          reservation={reservation}
-          standing={standing}
-          changedKRW={hold ? NaN : changedKRW}
-        />
+        <StandingNotice reservation={reservation} standing={standing} changedKRW={changedKRW} />
       )}
       {hold && <UnpaidHoldCard reservation={reservation} now={now} />}
       {confirmed && <BookingCode code={reservation.code} />}
@@ -60,10 +56,16 @@ function ReservationDetail({ reservation, changedKRW }) {
   );
 }
 
-export function ReservationDetailScreen({ route }) {
+export function ReservationDetailScreen({ navigation, route }) {
   const { t } = useTranslation('reservationDetail');
   const { reservationId, changedKRW } = route.params;
   const query = useWatchedReservation(reservationId);
+
+  // Once left, the news of a change would pass for the result of the next one.
+  useEffect(() => {
+    if (changedKRW === undefined) return;
+    return navigation.addListener('blur', () => navigation.setParams({ changedKRW: undefined }));
+  }, [navigation, changedKRW]);
 
   // The key closes the cancel dialog, and returns to the band at the top, when the status changes.
   return (

@@ -3,7 +3,8 @@ import * as Haptics from 'expo-haptics';
 import { Share } from 'react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
-import { aHold, at, holdsSent, serveBays, tap, tapNamed } from '../../support/fakeBays';
+import { at, holdsSent, serveBays, tap, tapNamed } from '../../support/fakeBays';
+import { anUnpaidHold } from '../../support/fakeTill';
 import { aReservation } from '../../support/records';
 import { currentRoute, renderApp } from '../../support/renderApp';
 
@@ -37,7 +38,7 @@ test('an old link to a cancelled booking opens its detail instead', async () => 
 });
 
 test('an organiser is led on to the bay that is still unpaid', async () => {
-  await openConfirmation([aReservation(), aHold({ id: 'second', bayId: 'bay-2' })]);
+  await openConfirmation([aReservation(), anUnpaidHold({ id: 'second', bayId: 'bay-2' })]);
   await tap('confirmed-pay-next');
 
   expect(currentRoute()).toEqual({ name: ROUTES.Checkout, params: { reservationId: 'second' } });
@@ -97,7 +98,7 @@ test("the group's message has every paid bay of that time, each share and the wa
     aReservation({ bayId: 'bay-10', bayName: '10번 타석', players: 4 }),
     aReservation({ id: 'beside', bayId: 'bay-2', bayName: '2번 타석', players: 3 }),
     aReservation({ id: 'later', start: at('17:00') }),
-    aHold({ id: 'unpaid' }),
+    anUnpaidHold({ id: 'unpaid' }),
   ]);
   await screen.findByTestId('confirmed-pay-next');
   await tap('share-with-group');

@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
+import { fakeApi, refusal } from '../../support/fakeApi';
 import { at, holdsSent, openBooking, serveBays, tap } from '../../support/fakeBays';
 import { aReservation } from '../../support/records';
-import { currentRoute } from '../../support/renderApp';
+import { currentRoute, renderApp } from '../../support/renderApp';
+
+const serveReservation = (overrides) =>
+  serveBays({ reservations: [aReservation({ bayId: 'bay-2', players: 3, ...overrides })] });
 
 async function openChange(overrides) {
-  serveBays({ reservations: [aReservation({ bayId: 'bay-2', players: 3, ...overrides })] });
+  const bays = serveReservation(overrides);
   await openBooking({ changeOf: 'reservation-1' });
+  return bays;
 }
 
 test('opens on its own values, and shows the difference of each change', async () => {
@@ -38,6 +43,32 @@ test('may move onto its own time, and goes to the review with no request', async
     },
   });
   expect(holdsSent()).toHaveLength(0);
+});
+
+describe('a time that is taken during the review', () => {
+  async function expectBackAtTheTimes(bays) {
+    await screen.findByTestId('change-confirm');
+    bays.take(['bay-2'], at('17:00'));
+    fakeApi.on('PATCH /reservations/:id', refusal(409, 'slot_taken'));
+    await tap('change-confirm', 'change-leave');
+
+    expect(await screen.findByText('2번 타석 오후 5:00 자리는 마감되었어요')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('suggestion')[1]).toHaveTextContent('오후 5:001번 타석');
+    expect(screen.getByTestId('duration-60')).toBeChecked();
+  }
+
+  test('leads back to Booking, with the other choices kept and a neighbour offered', async () => {
+    const bays = await openChange();
+    await tap('duration-60', 'slot-1700', 'booking-continue');
+    await expectBackAtTheTimes(bays);
+  });
+
+  test('does so too when the review was opened by a link', async () => {
+    const bays = serveReservation();
+    const params = { reservationId: 'reservation-1', start: at('17:00'), durationMin: 60 };
+    await renderApp({ route: ROUTES.ChangeReview, params });
+    await expectBackAtTheTimes(bays);
+  });
 });
 
 test.each([

@@ -55,7 +55,7 @@ describe('opening', () => {
     });
     await openBooking({ start: at('00:30', SATURDAY), durationMin: 90 });
 
-    expect(await screen.findByTestId('slot-0030')).toBeChecked();
+    await waitFor(() => expect(byId('slot-0030')).toBeChecked());
     expect(byId(`date-${FRIDAY}`)).toBeChecked();
     expect(screen.getByText('자정 이후 (1월 9일 새벽)')).toBeOnTheScreen();
     expect(byId('booking-continue')).toHaveTextContent(/18,000원/);
@@ -78,6 +78,7 @@ describe('dates', () => {
     expect(byId('date-2027-01-07')).toHaveTextContent(/Full/);
     expect(byId(`date-${FRIDAY}`)).toHaveTextContent(/Few left/);
     expect(byId(`date-${SATURDAY}`)).toHaveTextContent(/Closed/);
+    expect(byId('date-2027-02-01')).toHaveTextContent(/Feb 1/);
     expect(byId('date-2027-01-11')).toHaveTextContent(/Substitute holiday/);
     expect(byId('date-2027-01-12')).toHaveTextContent(/창립 기념일/);
   });
@@ -135,7 +136,7 @@ describe('dates', () => {
 
       const booking = within(await screen.findByTestId('booking'));
       const retry = await booking.findByRole('button', { name: '다시 시도' });
-      expect(booking.queryByText(/마감됐어요|쉬는 날/)).toBeNull();
+      expect(booking.queryByText(/마감되었어요|쉬는 날/)).toBeNull();
       serveBays();
       fireEvent.press(retry);
       expect(await screen.findByTestId('slot-1400')).toBeEnabled();
@@ -206,7 +207,7 @@ describe('times', () => {
     bays.take(BOTH_BAYS, at('14:00'));
     await tapNamed('button', '뒤로');
 
-    expect(await screen.findByText('오후 2:00 자리는 마감됐어요')).toBeOnTheScreen();
+    expect(await screen.findByText('오후 2:00 자리는 마감되었어요')).toBeOnTheScreen();
   });
 
   test('by bay, every bay stands side by side and one tap chooses bay and time', async () => {

@@ -3,7 +3,6 @@ import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline, storedText } from '../../support/device';
 import { deferred, fakeApi, noAnswer, refusal } from '../../support/fakeApi';
 import {
-  aHold,
   at,
   chooseFridayAtTwo,
   FRIDAY,
@@ -13,6 +12,7 @@ import {
   tap,
   tapNamed,
 } from '../../support/fakeBays';
+import { anUnpaidHold } from '../../support/fakeTill';
 import { NOW } from '../../support/records';
 import { currentRoute, goTo, restartApp } from '../../support/renderApp';
 
@@ -110,7 +110,7 @@ describe('when someone else was faster', () => {
     bays.take(['bay-1'], at('14:00'));
     await tap('booking-continue');
 
-    expect(await screen.findByText('1번 타석 오후 2:00 자리는 마감됐어요')).toBeOnTheScreen();
+    expect(await screen.findByText('1번 타석 오후 2:00 자리는 마감되었어요')).toBeOnTheScreen();
     expect(holdsSent()).toHaveLength(1);
     const sameTime = screen.getAllByTestId('suggestion')[1];
     expect(sameTime).toHaveTextContent('오후 2:002번 타석');
@@ -150,9 +150,23 @@ describe('when the answer is lost', () => {
     expect(bays.reservations).toHaveLength(1);
   });
 
-  test('a hold that has lapsed since is made anew', async () => {
+  test('a repeat that is turned away as too frequent keeps the key', async () => {
     const { bays } = await loseTheAnswer();
-    bays.reservations[0] = { ...bays.reservations[0], status: 'cancelled' };
+    fakeApi.once('POST /reservations', refusal(429, 'rate_limited'));
+    await tap('booking-continue');
+    await screen.findByText(/요청이 너무 많아요/);
+    await tap('booking-continue');
+
+    await expectCheckoutOf('hold-1');
+    expect(bays.reservations).toHaveLength(1);
+  });
+
+  test.each([
+    ['lapsed', { status: 'cancelled' }],
+    ['been paid and moved', { status: 'confirmed', start: at('18:00') }],
+  ])('a hold that has %s since is made anew', async (_, since) => {
+    const { bays } = await loseTheAnswer();
+    bays.reservations[0] = { ...bays.reservations[0], ...since };
     await tap('booking-continue');
 
     await expectCheckoutOf('hold-2');
@@ -207,7 +221,7 @@ describe("the player's own hold", () => {
 
   test('is neither released nor replaced while its payment is being checked', async () => {
     const payments = [{ id: 'payment-1', status: 'pending', captureStartedAt: NOW, refunds: [] }];
-    serveBays({ reservations: [aHold({ payments })] });
+    serveBays({ reservations: [anUnpaidHold({ payments })] });
     await openBooking({ start: at('17:00') });
 
     const card = within(await screen.findByTestId('unpaid-reservation-1'));

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
 import { deferred, fakeApi, refusal } from '../../support/fakeApi';
+import { tap } from '../../support/fakeBays';
 import {
   aPaidReservation,
   aPayment,
@@ -30,7 +31,6 @@ async function openCheckout(reservation = anUnpaidHold()) {
   await screen.findByTestId('checkout');
 }
 
-const press = async (testID) => void fireEvent.press(await screen.findByTestId(testID));
 const outcome = () => screen.findByTestId('checkout-outcome');
 const reaches = (route) => waitFor(() => expect(currentRoute().name).toBe(route));
 const moveClock = (instant) => act(async () => fakeApi.setNow(instant));
@@ -109,11 +109,11 @@ describe('outcomes', () => {
   ])('a %s payment keeps the hold, and Retry payment uses a new key', async (reason, words) => {
     till.nextCapture({ status: 'failed', failureReason: reason });
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     expect(await outcome()).toHaveTextContent(words);
     expect(screen.getByTestId('checkout-pay')).toHaveTextContent(/다시 결제/);
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     await reaches(ROUTES.BookingConfirmed);
     expect(new Set(till.keys()).size).toBe(2);
@@ -126,7 +126,7 @@ describe('outcomes', () => {
     fakeApi.once('POST /payments/:id/confirm', answer.promise);
     till.loseAnswer('confirm');
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     await screen.findByTestId('checkout-checking');
     await moveClock(AFTER_THE_HOLD);
@@ -151,11 +151,11 @@ describe('outcomes', () => {
   test('a changed price moves nothing, and the next tap pays the new amount', async () => {
     fakeApi.once('POST /payments', refusal(409, 'amount_changed', { amountKRW: 20000 }));
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     expect(await outcome()).toHaveTextContent(/금액이 바뀌었어요/);
     expect(screen.getByTestId('checkout-pay')).toHaveTextContent(/20,000원/);
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     await reaches(ROUTES.BookingConfirmed);
     expect(till.charges()).toEqual([20000]);
@@ -165,7 +165,7 @@ describe('outcomes', () => {
     const refunds = [aRefund({ amountKRW: 18000, status: 'pending' })];
     till.nextCapture({ status: 'paid', failureReason: 'hold_expired', chargedKRW: 18000, refunds });
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     expect(await outcome()).toHaveTextContent(/시간이 지났어요빠져나간 18,000원은 전액 환불하고/);
     expect(screen.queryByTestId('checkout-pay')).toBeNull();
@@ -178,7 +178,7 @@ describe('outcomes', () => {
     const again = anUnpaidHold({ id: 'reservation-2', holdExpiresAt: until, heldUntil: until });
     fakeApi.on('POST /reservations', again);
     fakeApi.on('GET /reservations/reservation-2', again);
-    await press('checkout-renew');
+    await tap('checkout-renew');
 
     await screen.findByTestId('checkout-pay');
     expect(currentRoute().params).toEqual({ reservationId: 'reservation-2' });
@@ -195,18 +195,28 @@ describe('outcomes', () => {
     await openCheckout();
     await moveClock(AFTER_THE_HOLD);
     fakeApi.on('POST /reservations', refusal(409, 'slot_taken'));
-    await press('checkout-renew');
+    await tap('checkout-renew');
     fireEvent.press(await screen.findByText('다른 시간 고르기'));
 
     await reaches(ROUTES.Booking);
     expect(currentRoute().params).toMatchObject({ venueId: 'venue-1', durationMin: 90 });
   });
 
+  test('a lapsed change that has become too late leads to the reservation', async () => {
+    await openCheckout(aPaidReservation({ pendingChange: aPendingChange() }));
+    await moveClock(AFTER_THE_HOLD);
+    fakeApi.on('PATCH /reservations/:id', refusal(409, 'too_late'));
+    await tap('checkout-renew');
+    fireEvent.press(await screen.findByText('내 예약 보기'));
+
+    await reaches(ROUTES.ReservationDetail);
+  });
+
   test('a change is charged its difference, which the detail then states', async () => {
     await openCheckout(aPaidReservation({ pendingChange: aPendingChange() }));
     expect(screen.getByTestId('refund-terms')).toHaveTextContent(/전액 24,000원/);
     fakeApi.on('GET /reservations/:id', deferred().promise);
-    await press('checkout-pay');
+    await tap('checkout-pay');
 
     expect(await screen.findByText('차액 6,000원이 결제되었어요.')).toBeOnTheScreen();
     expect(screen.getByText('오후 2:00 ~ 오후 4:00')).toBeOnTheScreen();
@@ -220,7 +230,7 @@ describe('recovery', () => {
     async (call) => {
       till.loseAnswer(call, deferred().promise);
       await openCheckout();
-      await press('checkout-pay');
+      await tap('checkout-pay');
       await restartApp();
 
       await reaches(ROUTES.BookingConfirmed);
@@ -234,7 +244,7 @@ describe('recovery', () => {
     till.nextCapture({ status: 'failed', failureReason: 'declined' });
     till.loseAnswer('confirm', deferred().promise);
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
     await restartApp();
 
     expect(await outcome()).toHaveTextContent(/승인되지 않았어요/);
@@ -245,7 +255,7 @@ describe('recovery', () => {
     const answer = deferred();
     till.loseAnswer('confirm', answer.promise);
     await openCheckout();
-    await press('checkout-pay');
+    await tap('checkout-pay');
     await goTo(ROUTES.Home);
     await act(async () => answer.resolve(aPayment()));
 

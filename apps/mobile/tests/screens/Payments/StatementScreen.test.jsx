@@ -32,7 +32,7 @@ test('the statement lists only money that moved, and is shared whole', async () 
     '변경 차액 환불: -6,000원 (2027년 1월 6일 (수) 오전 10:00, 환불 완료)',
     '예약 취소 환불: -9,000원 (2027년 1월 7일 (목) 오후 3:00, 환불 중)',
   ]);
-  expect(totals).toBe('최종 낸 금액: 9,000원\n공급가액: 8,182원\n부가세: 818원');
+  expect(totals).toBe('최종 결제 금액: 9,000원\n공급가액: 8,182원\n부가세: 818원');
   expect(seller).toContain('사업자 등록번호: 000-00-00000');
 });
 

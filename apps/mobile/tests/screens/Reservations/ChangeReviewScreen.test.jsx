@@ -2,9 +2,10 @@ import { availabilityOf, planDay } from '@screen-park-golf/domain/slots';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { fakeApi, noAnswer, refusal } from '../../support/fakeApi';
+import { tapNamed } from '../../support/fakeBays';
 import { aPaidReservation, aPendingChange } from '../../support/fakeTill';
 import { aVenue } from '../../support/records';
-import { currentRoute, renderApp } from '../../support/renderApp';
+import { currentRoute, goTo, renderApp } from '../../support/renderApp';
 
 const CHANGE = 'PATCH /reservations/:id';
 
@@ -29,6 +30,7 @@ function changesTo(fields, answer) {
 }
 
 const confirm = () => fireEvent.press(screen.getByTestId('change-confirm'));
+const keysSent = () => fakeApi.calls(CHANGE).map(({ headers }) => headers['Idempotency-Key']);
 const expectedAmounts = () => fakeApi.calls(CHANGE).map(({ body }) => body.expectedDifferenceKRW);
 
 test('a dearer change shows old against new, then goes to checkout', async () => {
@@ -37,7 +39,7 @@ test('a dearer change shows old against new, then goes to checkout', async () =>
 
   expect(screen.getByText('지금: 오후 2:00 ~ 오후 3:30')).toBeOnTheScreen();
   expect(screen.getByText('변경: 오후 2:00 ~ 오후 4:00')).toBeOnTheScreen();
-  expect(screen.getByTestId('change-difference')).toHaveTextContent(/더 낼 금액6,000원/);
+  expect(screen.getByTestId('change-difference')).toHaveTextContent(/더 결제할 금액6,000원/);
   confirm();
 
   await waitFor(() => expect(currentRoute().name).toBe(ROUTES.Checkout));
@@ -53,8 +55,40 @@ test.each([
   confirm();
 
   expect(await screen.findByText('차액 6,000원을 환불했어요.')).toBeOnTheScreen();
-  const keys = fakeApi.calls(CHANGE).map(({ headers }) => headers['Idempotency-Key']);
-  expect([...new Set(keys)]).toEqual([expect.any(String)]);
+  expect([...new Set(keysSent())]).toEqual([expect.any(String)]);
+});
+
+test('a change that went unanswered and has lapsed since is made anew by one tap', async () => {
+  fakeApi.on(CHANGE, noAnswer('timeout'));
+  await review({ durationMin: 120 });
+  confirm();
+  await screen.findByTestId('change-error');
+
+  changesTo({ pendingChange: aPendingChange() });
+  fakeApi.once(CHANGE, aPaidReservation({ pendingChange: aPendingChange() }));
+  confirm();
+
+  await waitFor(() => expect(currentRoute().name).toBe(ROUTES.Checkout));
+  const [lost, ...keys] = keysSent();
+  expect(keys.map((key) => key === lost)).toEqual([true, true, false]);
+});
+
+test('the news of a change is not shown again after the detail was left', async () => {
+  changesTo({ players: 4 });
+  await review({ players: 4 });
+  confirm();
+  await screen.findByText('예약을 변경했어요');
+
+  await goTo(ROUTES.Profile);
+  await tapNamed('button', '뒤로');
+  expect(screen.getByTestId('reservation-standing')).toHaveTextContent(/^예약 확정/);
+});
+
+test('what a link has mangled stays as it is', async () => {
+  await review({ start: 'friday', durationMin: NaN, players: 3 });
+
+  expect(screen.getByText('오후 2:00 ~ 오후 3:30')).toBeOnTheScreen();
+  expect(screen.getByText('변경: 3명')).toBeOnTheScreen();
 });
 
 test('the same times in another bay cost nothing, though the rates have risen', async () => {

@@ -1,10 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
-import reservationWords from '../../../src/locales/ko/reservations.json';
 import { setOnline } from '../../support/device';
 import { fakeApi, noAnswer, refusal } from '../../support/fakeApi';
-import { aPaidReservation, aPayment, aRefund, anUnpaidHold } from '../../support/fakeTill';
+import { tapNamed } from '../../support/fakeBays';
+import {
+  aPaidReservation,
+  aPayment,
+  aPendingChange,
+  aRefund,
+  anUnpaidHold,
+} from '../../support/fakeTill';
 import { renderApp } from '../../support/renderApp';
 
 const CANCEL = 'POST /reservations/:id/cancel';
@@ -115,12 +121,33 @@ test('the venue’s cancellation gives its reason, and a refund on its way is no
 
 test('an unpaid hold is released, never cancelled', async () => {
   const released = anUnpaidHold({ status: 'cancelled', cancelReason: 'player' });
-  fakeApi.on('POST /reservations/:id/release', released);
   await openDetail(anUnpaidHold());
-  fireEvent.press(screen.getByText(reservationWords.hold.release));
+  fakeApi.on('POST /reservations/:id/release', released);
+  fakeApi.on('GET /reservations/:id', released);
+  await tapNamed('button', '자리 취소');
 
   await standingSays(/결제된 돈은 없어요/);
+  expect(fakeApi.calls('POST /reservations/:id/release')).toHaveLength(1);
   expect(fakeApi.calls(CANCEL)).toEqual([]);
+});
+
+test('a release that went unanswered does not stand in for that of a later change', async () => {
+  const RELEASE = 'POST /reservations/:id/release';
+  fakeApi.on(RELEASE, noAnswer());
+  await openDetail(aPaidReservation({ pendingChange: aPendingChange() }));
+  await tapNamed('button', '변경 취소');
+  await screen.findByText(/연결할 수 없어요/);
+
+  fakeApi.on(
+    'GET /reservations/:id',
+    aPaidReservation({ pendingChange: aPendingChange({ id: 'later' }) }),
+  );
+  fakeApi.on(RELEASE, aPaidReservation());
+  await tapNamed('button', '변경 취소');
+
+  await screen.findByText(/변경을 취소했어요/);
+  const [lost, ...keys] = fakeApi.calls(RELEASE).map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys.map((key) => key === lost)).toEqual([true, false]);
 });
 
 test('while a payment is being checked, the hold can be neither paid nor released', async () => {

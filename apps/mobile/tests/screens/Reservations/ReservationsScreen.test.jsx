@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
 import { fakeApi, page, refusal } from '../../support/fakeApi';
-import { aHold, at, serveBays, tap, tapNamed } from '../../support/fakeBays';
+import { at, serveBays, tap, tapNamed } from '../../support/fakeBays';
+import { anUnpaidHold } from '../../support/fakeTill';
 import { aReservation, aUser } from '../../support/records';
 import { currentRoute, goTo, renderApp, restartApp } from '../../support/renderApp';
 
@@ -12,7 +13,7 @@ const row = (id) => screen.findByTestId(`reservation-${id}`);
 
 describe('Reservations', () => {
   test('Upcoming has the code and the status in words, with unpaid holds first', async () => {
-    serveBays({ reservations: [aReservation(), aHold({ id: 'held', start: at('17:00') })] });
+    serveBays({ reservations: [aReservation(), anUnpaidHold({ id: 'held', start: at('17:00') })] });
     await openList();
 
     expect(await row('reservation-1')).toHaveTextContent(/예약 확정.*예약 번호 482 913/);
@@ -41,12 +42,14 @@ describe('Reservations', () => {
     }
   });
 
-  test('loads the next page at the end of the list', async () => {
-    fakeApi.on('GET /reservations', ({ query }) =>
-      query.cursor ? page([aReservation({ id: 'second' })]) : page([aReservation()], 'more'),
-    );
-    await openList();
-    await row('reservation-1');
+  test('Past loads its next page at the end of the list', async () => {
+    const done = (id) => aReservation({ id, status: 'completed' });
+    fakeApi.on('GET /reservations', ({ query }) => {
+      if (query.view === 'upcoming') return page([]);
+      return query.cursor ? page([done('second')]) : page([done('first')], 'more');
+    });
+    await openList({ view: 'past' });
+    await row('first');
     fireEvent(screen.getByTestId('reservation-list'), 'endReached');
 
     expect(await row('second')).toBeOnTheScreen();
@@ -94,8 +97,18 @@ describe('Home', () => {
     expect(await screen.findByTestId('directions-go')).toBeOnTheScreen();
   });
 
+  test('shows an unpaid hold from the last page of Upcoming', async () => {
+    const pages = [[aReservation()], [aReservation({ id: 'b' })], [anUnpaidHold({ id: 'held' })]];
+    fakeApi.on('GET /reservations', ({ query: { view, cursor = 0 } }) =>
+      view === 'past' ? page([]) : page(pages[cursor], cursor < 2 ? Number(cursor) + 1 : null),
+    );
+    await renderApp();
+
+    expect(await screen.findByTestId('unpaid-held')).toBeOnTheScreen();
+  });
+
   test("a hold leaves by the server's clock, even offline", async () => {
-    const hold = aHold();
+    const hold = anUnpaidHold();
     serveBays({ reservations: [hold] });
     await renderApp();
     await screen.findByTestId('unpaid-reservation-1');
@@ -107,7 +120,7 @@ describe('Home', () => {
   });
 
   test('an unpaid change shows its difference, and dropping it keeps the booking', async () => {
-    const pendingChange = aHold({ id: 'change-1', durationMin: 120, differenceKRW: 6000 });
+    const pendingChange = anUnpaidHold({ id: 'change-1', durationMin: 120, differenceKRW: 6000 });
     serveBays({ reservations: [aReservation({ pendingChange })] });
     await renderApp();
 

@@ -105,7 +105,7 @@ describe('the last hundred metres', () => {
     Linking.openURL.mockRejectedValue(new Error('No dialler'));
     await openVenue();
     await tapText('전화 걸기');
-    expect(await screen.findByText(/매장 번호는 02-000-0001/)).toBeOnTheScreen();
+    expect(await screen.findByText(/매장 번호: 02-000-0001/)).toBeOnTheScreen();
   });
 
   it('speaks Korean to the taxi driver of a player who reads English', async () => {
