@@ -13,6 +13,7 @@ import {
   signInByCode,
 } from './steps/admin.steps.js';
 import { FRIDAY, bookByApi, bookInApp } from './steps/booking.steps.js';
+import { hireStaff } from './steps/tournaments.steps.js';
 import { expectAccessible } from './support/checks.js';
 import { NOW, expect, test } from './support/fixtures.js';
 
@@ -120,9 +121,9 @@ test('the desk blocks and releases a bay, marks a no-show and sees a stuck refun
   await expect(rowWith(page, '김 선생님')).toBeHidden();
 
   await findBooking(page, code);
-  await pressAndConfirm(page, '노쇼로 표시');
-  await expect(page.getByText('노쇼', { exact: true })).toBeVisible();
-  await pressAndConfirm(page, '노쇼 표시 지우기');
+  await pressAndConfirm(page, '‘방문 안 함’ 표시');
+  await expect(page.getByText('방문 안 함', { exact: true })).toBeVisible();
+  await pressAndConfirm(page, '‘방문 안 함’ 지우기');
 
   // The first try is lost on the way, so the second must carry the same key.
   const keys = [];
@@ -181,12 +182,31 @@ test("a venue edit keeps a colleague's change, and lists the bookings it affects
   await expect(rowWith(page, venue.name)).toContainText('보관됨');
 });
 
+test('signing out asks about an unsaved venue, and then revokes the token', async ({
+  page,
+  demo,
+}) => {
+  const venue = await demo.createVenue();
+  const { token } = await hireStaff(demo, { venueId: venue.id });
+  await openAdmin(page, demo, `venues/${venue.id}`, token);
+  await fillIn(page, { '주차 안내': '2시간 무료' });
+
+  await button(page, '로그아웃').click();
+  await finishDialog(page, '돌아가기');
+  await expect(input(page, '주차 안내')).toHaveValue('2시간 무료');
+
+  await button(page, '로그아웃').click();
+  await finishDialog(page, '저장하지 않고 나가기');
+  await expect(button(page, '인증번호 받기')).toBeVisible();
+  await expect(demo.call('GET', '/account', { token })).rejects.toThrow('401');
+});
+
 test('an admin adds a course, a holiday and a colleague, who runs a tournament', async ({
   page,
   demo,
 }) => {
   const [venue, { token, user }] = [await demo.createVenue(), await demo.newPlayer()];
-  const colleague = (await demo.newPlayer()).user;
+  const { token: colleagueToken, user: colleague } = await demo.newPlayer();
   await openAdmin(page, demo, 'courses');
 
   await button(page, '코스 추가').click();
@@ -212,8 +232,7 @@ test('an admin adds a course, a holiday and a colleague, who runs a tournament',
   await finishDialog(page);
   await expect(rowWith(page, colleague.email)).toContainText(venue.name);
 
-  await button(page, '로그아웃').click();
-  await signInByCode(page, colleague.email);
+  await openAdmin(page, demo, 'bookings', colleagueToken);
   await expect(page.getByRole('navigation')).toHaveText('오늘 예약매장대회코스결제');
   await openSection(page, '대회');
   await button(page, '대회 만들기').click();
@@ -227,7 +246,7 @@ test('an admin adds a course, a holiday and a colleague, who runs a tournament',
   await expectAccessible(page);
   await finishDialog(page);
   await button(page, '대회 수정').click();
-  await input(page, '상태').selectOption('접수 중');
+  await input(page, '상태').selectOption('신청 받는 중');
   await finishDialog(page);
 
   const path = `/tournaments/${page.url().split('/').at(-1)}`;
@@ -246,7 +265,7 @@ test('an admin adds a course, a holiday and a colleague, who runs a tournament',
 
   await page.reload();
   const entrant = rowWith(panel(page, '참가자'), user.nickname);
-  await pressAndConfirm(page, '인정');
+  await pressAndConfirm(page, '결과 확정');
   await expect(entrant).toContainText('36 (+1)');
   await pressAndConfirm(page, '반려');
   await expect(entrant).not.toContainText('36 (+1)');

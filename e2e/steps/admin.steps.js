@@ -37,12 +37,12 @@ export async function signInByCode(page, email) {
   await button(page, '로그인').click();
 }
 
-/** Opens a page of the admin, already signed in as the demo's admin. */
-export async function openAdmin(page, demo, path) {
+/** Opens a page of the admin, already signed in: by default as the demo's admin. */
+export async function openAdmin(page, demo, path, token) {
   await page.goto(`${demo.url}/health`);
   await page.evaluate(
-    (token) => localStorage.setItem('admin-token', token),
-    await demo.adminToken(),
+    (value) => localStorage.setItem('admin-token', value),
+    token ?? (await demo.adminToken()),
   );
   await page.goto(`${demo.url}/admin/${path}`);
 }

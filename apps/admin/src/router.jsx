@@ -1,4 +1,5 @@
-import { Navigate, createBrowserRouter } from 'react-router';
+import { Navigate, createBrowserRouter, replace } from 'react-router';
+import { signOut } from './api/http.js';
 import { CoursesPage } from './pages/CoursesPage.jsx';
 import { CrashPage } from './pages/CrashPage.jsx';
 import { Entrance } from './pages/Entrance.jsx';
@@ -31,6 +32,11 @@ export const router = createBrowserRouter(
         { path: 'payments', Component: PaymentsPage },
         { path: 'roles', Component: RolesPage },
         { path: 'holidays', Component: HolidaysPage },
+        {
+          path: 'sign-out',
+          action: () => signOut().then(() => replace('/bookings')),
+          element: toToday,
+        },
         { index: true, element: toToday },
         { path: '*', element: toToday },
       ],

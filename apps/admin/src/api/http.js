@@ -27,3 +27,9 @@ http.interceptors.response.use(
     throw Object.assign(new Error(message), details, { outcomeUnknown });
   },
 );
+
+/** Signs out here even if the server cannot be told. */
+export async function signOut() {
+  await http.post('/auth/sign-out').catch(() => {});
+  keepToken(null);
+}

@@ -3,7 +3,7 @@ import { MAX_PAR, MIN_PAR, courseInput } from '@screen-park-golf/domain/schemas/
 import { ROUND_LENGTHS, sumOf } from '@screen-park-golf/domain/scoring';
 import { useList, useStaffMember } from '../api/hooks.js';
 import { Dialog, DialogButton } from '../components/Dialog.jsx';
-import { Page, Panel } from '../components/layout.jsx';
+import { Page, Panel } from '../components/Layout.jsx';
 import { ListRows } from '../components/Rows.jsx';
 import { useSchemaForm } from '../forms/useSchemaForm.js';
 import { useWords } from '../locales/useWords.js';

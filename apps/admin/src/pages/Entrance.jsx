@@ -1,9 +1,9 @@
 import { Alert, Button, Container, Group, Image, Stack, Text } from '@mantine/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { NavLink, Outlet, ScrollRestoration } from 'react-router';
-import { useList, useRead, useWrite } from '../api/hooks.js';
-import { keepToken, useToken } from '../api/session.js';
+import { Form, NavLink, Outlet, ScrollRestoration, useNavigation } from 'react-router';
+import { useList, useRead } from '../api/hooks.js';
+import { useToken } from '../api/session.js';
 import { LanguageButton } from '../components/LanguageButton.jsx';
 import { Loaded } from '../components/Loaded.jsx';
 import { useWords } from '../locales/useWords.js';
@@ -25,9 +25,7 @@ function Cache({ children }) {
 
 function TopBar({ user }) {
   const { t } = useWords();
-  const signOut = useWrite(() => ({ method: 'post', url: '/auth/sign-out' }), {
-    onSettled: () => keepToken(null),
-  });
+  const signingOut = useNavigation().state === 'submitting';
   return (
     <Container component="header" fluid bg="ink" px={0}>
       <Container size="lg">
@@ -45,9 +43,12 @@ function TopBar({ user }) {
               {user?.nickname ?? user?.email}
             </Text>
             <LanguageButton />
-            <Button px="sm" loading={signOut.isPending} onClick={() => signOut.mutate()}>
-              {t('signIn.signOut')}
-            </Button>
+            {/* A navigation, so that a form's `LeaveGuard` asks about it as about any other. */}
+            <Form method="post" action="/sign-out">
+              <Button type="submit" px="sm" loading={signingOut}>
+                {t('signIn.signOut')}
+              </Button>
+            </Form>
           </Group>
         </Group>
       </Container>

@@ -5,7 +5,7 @@ import { koreanDate } from '@screen-park-golf/domain/time';
 import { useList } from '../api/hooks.js';
 import { serverNow } from '../api/http.js';
 import { ConfirmButton, Dialog, DialogButton } from '../components/Dialog.jsx';
-import { Page, Panel } from '../components/layout.jsx';
+import { Page, Panel } from '../components/Layout.jsx';
 import { Loaded } from '../components/Loaded.jsx';
 import { Rows } from '../components/Rows.jsx';
 import { useSchemaForm } from '../forms/useSchemaForm.js';

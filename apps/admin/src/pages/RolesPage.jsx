@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { USER_ROLES, roleInput } from '@screen-park-golf/domain/schemas/staff';
 import { useList } from '../api/hooks.js';
 import { Dialog, DialogButton } from '../components/Dialog.jsx';
-import { Page, Panel } from '../components/layout.jsx';
+import { Page, Panel } from '../components/Layout.jsx';
 import { ListRows } from '../components/Rows.jsx';
 import { SearchBox } from '../components/SearchBox.jsx';
 import { useVenueOptions } from '../components/VenueSelect.jsx';
@@ -52,7 +52,7 @@ export function RolesPage() {
 
   const columns = [
     { label: 'nickname', wraps: true, cell: (user) => user.nickname },
-    { label: 'email', cell: (user) => user.email ?? t('roles.kakao') },
+    { label: 'email', wraps: true, cell: (user) => user.email ?? t('roles.kakao') },
     { label: 'role', cell: (user) => t(`roles.names.${user.role}`) },
     {
       label: 'venueIds',

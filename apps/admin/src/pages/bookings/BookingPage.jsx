@@ -4,11 +4,11 @@ import { toMs } from '@screen-park-golf/domain/time';
 import { useRead, useRecordId } from '../../api/hooks.js';
 import { serverNow } from '../../api/http.js';
 import { ConfirmButton, Dialog, DialogButton } from '../../components/Dialog.jsx';
-import { Facts, Page, Panel, Status } from '../../components/layout.jsx';
+import { Facts, Page, Panel, Status } from '../../components/Layout.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { useSchemaForm } from '../../forms/useSchemaForm.js';
 import { useWords } from '../../locales/useWords.js';
-import { ChangeHistory, PaymentHistory } from './histories.jsx';
+import { ChangeHistory, PaymentHistory } from './BookingHistories.jsx';
 
 function CancelDialog({ booking, onClose }) {
   const { t, won, slot, player } = useWords();

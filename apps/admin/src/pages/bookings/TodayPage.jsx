@@ -5,7 +5,7 @@ import { addDays } from '@screen-park-golf/domain/time';
 import { useList, useRead, useStaffMember } from '../../api/hooks.js';
 import { DateFilter } from '../../components/DateFilter.jsx';
 import { ConfirmButton, DialogButton } from '../../components/Dialog.jsx';
-import { Page, PageLink, Panel, Status } from '../../components/layout.jsx';
+import { Page, PageLink, Panel, Status } from '../../components/Layout.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { ListRows, Rows } from '../../components/Rows.jsx';
 import { SearchBox } from '../../components/SearchBox.jsx';

@@ -6,13 +6,13 @@ import { useRead } from '../../api/hooks.js';
 import { http, serverNow } from '../../api/http.js';
 import { DateFilter } from '../../components/DateFilter.jsx';
 import { Failure } from '../../components/Failure.jsx';
-import { Facts, Page, Panel } from '../../components/layout.jsx';
+import { Facts, Page, Panel } from '../../components/Layout.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { useUrlFilter } from '../../components/useUrlFilter.js';
 import { VenueSelect } from '../../components/VenueSelect.jsx';
 import { fieldErrors } from '../../forms/fieldErrors.js';
 import { useWords } from '../../locales/useWords.js';
-import { LedgerLines, StuckRefunds, SumRows } from './ledgerTables.jsx';
+import { LedgerLines, StuckRefunds, SumRows } from './LedgerTables.jsx';
 
 const VIEWS = ['lines', 'byDate', 'byVenue'];
 

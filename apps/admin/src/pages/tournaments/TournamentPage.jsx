@@ -1,11 +1,11 @@
 import { Text } from '@mantine/core';
 import { useRead, useRecordId, useStaffMember } from '../../api/hooks.js';
 import { ConfirmButton, DialogButton } from '../../components/Dialog.jsx';
-import { Facts, Page, Panel } from '../../components/layout.jsx';
+import { Facts, Page, Panel } from '../../components/Layout.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { useWords } from '../../locales/useWords.js';
-import { Entrants, Results } from './resultTables.jsx';
-import { TournamentStatus, entrantsOf } from './summary.jsx';
+import { Entrants, Results } from './ResultTables.jsx';
+import { TournamentStatus, entrantsOf } from './TournamentSummary.jsx';
 import { TournamentDialog } from './TournamentDialog.jsx';
 
 function Actions({ tournament }) {

@@ -1,10 +1,11 @@
 import { useNavigate } from 'react-router';
+import { toMs } from '@screen-park-golf/domain/time';
 import { useList, useStaffMember } from '../../api/hooks.js';
 import { DialogButton } from '../../components/Dialog.jsx';
-import { Page, PageLink, Panel } from '../../components/layout.jsx';
+import { Page, PageLink, Panel } from '../../components/Layout.jsx';
 import { ListRows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
-import { TournamentStatus, entrantsOf } from './summary.jsx';
+import { TournamentStatus, entrantsOf } from './TournamentSummary.jsx';
 import { TournamentDialog } from './TournamentDialog.jsx';
 
 export function TournamentsPage() {
@@ -17,7 +18,9 @@ export function TournamentsPage() {
     {
       label: 'period',
       wraps: true,
-      cell: (row) => t('format.range', { from: date(row.startsAt), to: date(row.endsAt) }),
+      // One that ends at midnight names its last day, as the app does.
+      cell: (row) =>
+        t('format.range', { from: date(row.startsAt), to: date(toMs(row.endsAt) - 1) }),
     },
     { label: 'entrants', end: true, cell: entrantsOf },
     { label: 'status', cell: (row) => <TournamentStatus tournament={row} /> },

@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import { MINUTE_MS, toMs } from '@screen-park-golf/domain/time';
 import { Dialog } from '../../components/Dialog.jsx';
-import { PageLink } from '../../components/layout.jsx';
+import { PageLink } from '../../components/Layout.jsx';
 import { Rows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
 

@@ -2,7 +2,7 @@ import { Anchor, Checkbox, Group, SimpleGrid, Text, TextInput } from '@mantine/c
 import { placeUrl } from '@screen-park-golf/domain/directions';
 import { decimal } from '@screen-park-golf/domain/schemas/fields';
 import { WEEKDAYS } from '@screen-park-golf/domain/time';
-import { Panel } from '../../components/layout.jsx';
+import { Panel } from '../../components/Layout.jsx';
 import { useWords } from '../../locales/useWords.js';
 import { USUAL_HOURS } from './venueValues.js';
 

@@ -1,7 +1,7 @@
 import { Button, Group, NativeSelect, Switch, TextInput } from '@mantine/core';
 import { DAY_TYPES } from '@screen-park-golf/domain/pricing';
 import { BAY_STATUSES } from '@screen-park-golf/domain/schemas/venues';
-import { Panel } from '../../components/layout.jsx';
+import { Panel } from '../../components/Layout.jsx';
 import { useWords } from '../../locales/useWords.js';
 import { ListError } from './VenueFields.jsx';
 import { blankRate } from './venueValues.js';

@@ -5,7 +5,7 @@ import { venueEdit, venueInput } from '@screen-park-golf/domain/schemas/venues';
 import { useRead, useRecordId, useStaffMember } from '../../api/hooks.js';
 import { ConfirmButton, DialogButton } from '../../components/Dialog.jsx';
 import { Failure } from '../../components/Failure.jsx';
-import { Page, Status } from '../../components/layout.jsx';
+import { Page, Status } from '../../components/Layout.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { LeaveGuard, PAST_THE_GUARD } from '../../forms/LeaveGuard.jsx';
 import { useSchemaForm } from '../../forms/useSchemaForm.js';

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { Link } from 'react-router';
 import { useStaffMember } from '../../api/hooks.js';
-import { Page, PageLink, Panel, Status } from '../../components/layout.jsx';
+import { Page, PageLink, Panel, Status } from '../../components/Layout.jsx';
 import { Rows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
 

@@ -1,4 +1,4 @@
-import { Status } from '../../components/layout.jsx';
+import { Status } from '../../components/Layout.jsx';
 
 export const TournamentStatus = ({ tournament: { calledOffAt, status } }) => (
   <Status of="tournament" value={calledOffAt ? 'called_off' : status} />

@@ -2,7 +2,7 @@ import { Box, Group, Text } from '@mantine/core';
 import { formatToPar } from '@screen-park-golf/domain/scoring';
 import { useList } from '../../api/hooks.js';
 import { ConfirmButton } from '../../components/Dialog.jsx';
-import { Panel, Status } from '../../components/layout.jsx';
+import { Panel, Status } from '../../components/Layout.jsx';
 import { ListRows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
 
@@ -48,7 +48,7 @@ function Review({ tournament, round }) {
       request={{
         method: 'post',
         url: `/staff/tournaments/${tournament.id}/rounds/${round.id}/${action}`,
-        data: { updatedAt: round.updatedAt },
+        data: { version: round.version },
       }}
     />
   );

@@ -1,4 +1,4 @@
-import { Panel, Status } from '../../components/layout.jsx';
+import { Panel, Status } from '../../components/Layout.jsx';
 import { Rows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
 

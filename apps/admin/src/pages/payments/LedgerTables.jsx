@@ -1,6 +1,6 @@
 import { Stack, Text } from '@mantine/core';
 import { useList } from '../../api/hooks.js';
-import { PageLink, Panel } from '../../components/layout.jsx';
+import { PageLink, Panel } from '../../components/Layout.jsx';
 import { ListRows, Rows } from '../../components/Rows.jsx';
 import { useWords } from '../../locales/useWords.js';
 
