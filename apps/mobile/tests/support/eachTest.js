@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 // Generous, for a busy CI machine; a passing test never waits this long.
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction((notify) => act(() => notify()));
 
 // Writes reach the stand-in disk at once, so no timer outlives its test.
 jest.mock('@tanstack/query-async-storage-persister', () => {
@@ -19,16 +17,10 @@ jest.mock('@tanstack/query-async-storage-persister', () => {
   };
 });
 
-// These library components finish an animation or a batch on a timer, which no test can wrap.
-const TIMER_DRIVEN = /^(Animated|BottomTabView|Modal|Snackbar|VirtualizedList)/;
-const reportError = console.error;
-console.error = (message, ...details) => {
-  const unwrappable =
-    String(message).includes('not wrapped in act') && TIMER_DRIVEN.test(details[0]);
-  if (!unwrappable) reportError(message, ...details);
-};
-
 beforeEach(async () => {
+  // The whole app runs, on its own timers and requests, and tests wait for what it shows. So React
+  // expects `act` only inside Testing Library's own calls, which switch this on for themselves.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   NetInfo.emit({ isConnected: true, isInternetReachable: true });
   SecureStore.items.clear();

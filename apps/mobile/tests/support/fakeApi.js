@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { http } from '../../src/services/http';
 import { noteServerTime } from '../../src/services/serverClock';
@@ -59,9 +58,6 @@ http.defaults.adapter = async (config) => {
     body: config.data && JSON.parse(config.data),
     headers: config.headers.toJSON(),
   });
-
-  // The client is about to do this itself, outside `act`, and screens that show the time would warn.
-  act(() => noteServerTime(now));
 
   const response = { config, headers: { 'x-server-time': now }, status: 200, data: answer };
   if (!(answer instanceof Failure)) return response;

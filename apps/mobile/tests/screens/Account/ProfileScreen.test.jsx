@@ -1,17 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline, storedText } from '../../support/device';
 import { fakeApi, noAnswer, refusal } from '../../support/fakeApi';
+import { press } from '../../support/press';
 import { aUser } from '../../support/records';
 import { currentRoute, renderApp, restartApp } from '../../support/renderApp';
 
 const openProfile = (user) => renderApp({ route: ROUTES.Profile, user });
-
-async function press(testID) {
-  const control = await screen.findByTestId(testID);
-  await act(async () => fireEvent.press(control));
-}
 
 const choose = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 

@@ -3,12 +3,12 @@ import * as SecureStore from 'expo-secure-store';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline, storedText } from '../../support/device';
 import { deferred, fakeApi, noAnswer, refusal } from '../../support/fakeApi';
+import { press } from '../../support/press';
 import { aConfig, aUser } from '../../support/records';
 import { currentRoute, renderApp } from '../../support/renderApp';
 
 const SESSION = { token: 'fresh-token', user: aUser() };
 
-const press = (testID) => act(async () => fireEvent.press(screen.getByTestId(testID)));
 const type = (testID, text) => fireEvent.changeText(screen.getByTestId(testID), text);
 
 async function askForCode(address) {

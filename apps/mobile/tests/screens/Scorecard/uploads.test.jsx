@@ -8,15 +8,11 @@ import versionOne from '../../fixtures/unsent-rounds.v1.json';
 import { setOnline, storedText } from '../../support/device';
 import { deferred, fakeApi, noAnswer, refusal } from '../../support/fakeApi';
 import { accepted, aLine, aRound, PARS, serveRounds } from '../../support/fakeRounds';
+import { press } from '../../support/press';
 import { aUser } from '../../support/records';
 import { goTo, renderApp, restartApp, settle } from '../../support/renderApp';
 
 const STORAGE_KEY = 'unsent-rounds:user-1';
-
-async function press(testID) {
-  fireEvent.press(await screen.findByTestId(testID));
-  await settle();
-}
 
 const uploadNow = () => act(uploadWaitingRounds);
 const firstHoleOf = (round) => round.players[0].strokes[0];
