@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@screen-park-golf/domain/time';
 import { expect, test } from './support/fixtures.js';
 
 test('with the server unreachable, a launch stays signed in and shows the cache', async ({
@@ -61,6 +62,31 @@ test('a dialog keeps the keyboard until it is closed', async ({ page, openApp })
     await page.keyboard.press('Tab');
     await expect(page.getByTestId(focused)).toBeFocused();
   }
+});
+
+test('the second half of a double tap does not answer the dialog', async ({ page, openApp }) => {
+  await page.clock.install();
+  await openApp({ path: 'profile' });
+  await page.getByTestId('profile-sign-out').hover();
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await page.getByTestId('profile-sign-out').click();
+  await page.getByTestId('dialog-confirm').click({ force: true });
+  await page.clock.resume();
+
+  await page.getByTestId('dialog-dismiss').click();
+  await expect(page.getByTestId('profile-sign-out')).toBeVisible();
+});
+
+test('the keyboard does not reach the tabs behind the open one', async ({ page, openApp }) => {
+  await openApp();
+  await page.getByTestId('tab-scorecard').click();
+  await page.getByTestId('new-round').focus();
+  await page.keyboard.press('Shift+Tab');
+
+  expect(
+    await page.evaluate(() => document.activeElement.closest('[aria-hidden="true"]')),
+  ).toBeNull();
+  await expect(page.getByRole('button', { name: '타석 예약' })).toHaveCount(0);
 });
 
 test.describe('in a wide, English browser', () => {

@@ -6,6 +6,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogKeys } from '../platform/dialogKeys';
 import { overlayStyles as styles } from '../styles/overlay.styles';
+import { TapShield } from './TapShield';
 
 /** What dialogs and sheets share: a named panel over the dimmed screen, clear of the keyboard. */
 export function Overlay({ visible, title, placement, onDismiss, locked, style, testID, children }) {
@@ -45,6 +46,7 @@ export function Overlay({ visible, title, placement, onDismiss, locked, style, t
             </NavigationContext>
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </Modal>
     </Portal>
   );

@@ -10,6 +10,7 @@ import { pageStyles as styles } from '../styles/page.styles';
 import { space } from '../theme/tokens';
 import { BannerHeightContext } from './AppFrame';
 import { PageHeader } from './PageHeader';
+import { TapShield } from './TapShield';
 
 /**
  * The scaffold of every screen: header, scrolling body and bottom bar, clear of the safe areas and
@@ -73,6 +74,7 @@ export function Page({
       {footer && (
         <View style={[styles.bottomBar, { paddingBottom: Math.max(bottomInset, space.md) }]}>
           {footer}
+          <TapShield />
         </View>
       )}
     </KeyboardAvoidingView>
