@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { DAY_MS, toIso } from '@screen-park-golf/domain/time';
+import { DAY_MS, MINUTE_MS, toIso } from '@screen-park-golf/domain/time';
+import { PARS } from './steps/tournaments.steps.js';
 import { expectSoundLayout } from './support/checks.js';
 import { expect, NOW, test } from './support/fixtures.js';
 
 const COURSE = '솔바람 코스';
-const PARS = [4, 3, 4, 3, 5, 3, 4, 3, 4];
 
 /** A player whose home venue is new, and a function that uploads a round of theirs. */
 async function newGolfer(demo, profile) {
@@ -136,6 +136,46 @@ test('acceptance check 11: Share gives the browser a picture of the summary', as
   await expect
     .poll(() => page.evaluate(() => window.sharedFile))
     .toEqual(['image/png', png.length]);
+});
+
+test("the second half of a double tap does not press the next screen's button", async ({
+  page,
+  demo,
+  openApp,
+}) => {
+  const { player } = await newGolfer(demo);
+  await page.clock.install();
+  await openApp({ player, path: 'rounds/new' });
+  await page.getByRole('radio', { name: COURSE }).click();
+  await page.getByTestId('round-start').hover();
+
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  const tapInPlace = () => page.mouse.down().then(() => page.mouse.up());
+  await tapInPlace();
+  await expect(page.getByTestId('round-save')).toBeVisible();
+  await tapInPlace();
+  await page.clock.resume();
+  await page.getByTestId('more-1-1').click();
+  await expect(page.getByTestId('total-1')).toHaveText('4타');
+});
+
+test("the browser's Back asks before a companion is lost", async ({ page, demo, openApp }) => {
+  await openApp({ player: (await newGolfer(demo)).player, path: 'rounds' });
+  await page.getByTestId('new-round').click();
+  await page.getByTestId('add-player').click();
+  await page.getByTestId('companion-guest').click();
+  await page.getByTestId('companion-name').fill('김영희');
+  await page.getByTestId('companion-add').click();
+
+  await page.goBack();
+  await page.getByTestId('dialog-dismiss').click();
+  await expect(page.getByText('김영희')).toBeVisible();
+  await expect(page).toHaveURL(/rounds\/new$/);
+
+  await page.goBack();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(page.getByTestId('new-round')).toBeVisible();
+  await expect(page).toHaveURL(/rounds$/);
 });
 
 test('with 1,000 rounds the list loads a page at a time', async ({ page, demo, openApp }) => {

@@ -60,6 +60,23 @@ test('a declined fee is retried, and withdrawing before the start refunds it', a
   expect(items.map(({ status }) => status)).toEqual(['refunded']);
 });
 
+test('an unpaid place is given up, and is free for another player at once', async ({
+  page,
+  demo,
+  openApp,
+}) => {
+  const { id } = await createTournament(demo, { maxEntrants: 1 });
+  await openApp({ path: `tournaments/${id}` });
+  await page.getByTestId('tournament-register').click();
+  await expect(page.getByTestId('checkout-pay')).toBeVisible();
+  await button(page, '뒤로').click();
+  await page.getByTestId('tournament-release').click();
+  await expect(page.getByTestId('tournament-status')).toContainText('신청 받는 중');
+
+  const entry = await demo.call('POST', `/tournaments/${id}/entries`, await demo.newPlayer());
+  expect(entry.status).toBe('pending_payment');
+});
+
 test('a submitted round ranks once staff confirm it; one with a blank hole cannot', async ({
   page,
   demo,

@@ -2,7 +2,7 @@ import { formatToPar, scoreOf } from '@screen-park-golf/domain/scoring';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useLargeText } from '../hooks/useLargeText';
 import { layoutStyles } from '../styles/layout.styles';
 import { scoreSheetStyles as styles } from '../styles/scoreSheet.styles';
 import { AppText } from './AppText';
@@ -10,7 +10,6 @@ import { Card } from './Card';
 import { StrokeStepper } from './StrokeStepper';
 
 const STEPPERS_DRAWN_FIRST = 18;
-const STACKED_FROM_SCALE = 1.3;
 const NAME_BESIDE_FROM_WIDTH = 360;
 
 /**
@@ -18,7 +17,7 @@ const NAME_BESIDE_FROM_WIDTH = 360;
  * `onChange` takes a player's index, a hole's index and the strokes, null for a blank.
  */
 export function ScoreSheet({ pars, players, onChange, header }) {
-  const stacked = useTextScale() > STACKED_FROM_SCALE;
+  const stacked = useLargeText();
   const cramped = useWindowDimensions().width < NAME_BESIDE_FROM_WIDTH && players.length > 1;
   const latestOnChange = useRef(onChange);
   useLayoutEffect(() => {

@@ -1,7 +1,7 @@
 import { mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { filterVenues } from '../helpers/venueFilter.helper';
 import { useVenueList } from '../hooks/useVenues';
 import { overlayStyles as styles } from '../styles/overlay.styles';
@@ -10,6 +10,8 @@ import { EmptyView } from './EmptyView';
 import { OptionRow } from './OptionRow';
 import { QueryView } from './QueryView';
 import { SearchField } from './SearchField';
+
+const ROWS_DRAWN_FIRST = 15;
 
 /**
  * Picks a venue by name or address. `venueIds` limits the choice; with `noneLabel`, it also offers
@@ -42,40 +44,37 @@ function VenueOptions({ venueIds, selectedId, noneLabel, onSelect }) {
       <View style={styles.sheetSearch}>
         <SearchField label={t('venuePicker.search')} value={typed} onChangeText={setTyped} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <QueryView
-          query={venues}
-          isEmpty={() => matches.length === 0}
-          empty={
-            <EmptyView
-              icon={mdiMagnify}
-              title={t('venuePicker.noMatch')}
-              message={t('venuePicker.noMatchHint')}
-            />
-          }
-        >
-          {() => (
-            <View role="radiogroup" aria-label={t('venuePicker.title')}>
-              {noneLabel && !typed && (
-                <OptionRow
-                  title={noneLabel}
-                  selected={!selectedId}
-                  onPress={() => onSelect(null)}
-                />
-              )}
-              {matches.map((venue) => (
-                <OptionRow
-                  key={venue.id}
-                  title={venue.name}
-                  description={venue.address}
-                  selected={venue.id === selectedId}
-                  onPress={() => onSelect(venue)}
-                />
-              ))}
-            </View>
-          )}
-        </QueryView>
-      </ScrollView>
+      <FlatList
+        role={matches.length > 0 ? 'radiogroup' : undefined}
+        aria-label={matches.length > 0 ? t('venuePicker.title') : undefined}
+        data={matches}
+        initialNumToRender={ROWS_DRAWN_FIRST}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          noneLabel && !typed && matches.length > 0 ? (
+            <OptionRow title={noneLabel} selected={!selectedId} onPress={() => onSelect(null)} />
+          ) : null
+        }
+        renderItem={({ item: venue }) => (
+          <OptionRow
+            title={venue.name}
+            description={venue.address}
+            selected={venue.id === selectedId}
+            onPress={() => onSelect(venue)}
+          />
+        )}
+        ListEmptyComponent={
+          <QueryView query={venues}>
+            {() => (
+              <EmptyView
+                icon={mdiMagnify}
+                title={t('venuePicker.noMatch')}
+                message={t('venuePicker.noMatchHint')}
+              />
+            )}
+          </QueryView>
+        }
+      />
     </>
   );
 }

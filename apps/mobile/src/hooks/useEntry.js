@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { cacheKeys } from '../constants/cacheKeys.constants';
 import { markStale } from '../services/queryCache';
 import { sendWithSavedKey } from '../services/requestKeys';
-import { enterTournament, withdrawEntry } from '../services/tournaments.api';
+import { enterTournament, releasePlace, withdrawEntry } from '../services/tournaments.api';
 
 /** Gives a function that shows an entry on its tournament at once, ahead of the refetch. */
 export function useStoreEntry() {
@@ -27,6 +27,10 @@ function useEntryWrite(action, { id, myEntry }, send) {
 /** A mutation that registers the player, or holds their place if there is a fee. */
 export const useEnter = (tournament) =>
   useEntryWrite('enter', tournament, (key) => enterTournament(tournament.id, key));
+
+/** A mutation that gives up a held place. An entry paid for meanwhile is left as it is. */
+export const useReleasePlace = (tournament) =>
+  useEntryWrite('release-place', tournament, (key) => releasePlace(tournament.id, key));
 
 /** A mutation that takes the refund that the player saw. */
 export const useWithdraw = (tournament) =>

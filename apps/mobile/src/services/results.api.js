@@ -19,5 +19,5 @@ export const uploadResult = (tournamentId, result, key) =>
   http.post(`${staffPath(tournamentId)}/results`, result, withRequestKey(key));
 
 /** @param {'confirm' | 'reject'} action refused if the round has changed since it was fetched */
-export const reviewRound = (tournamentId, { id, updatedAt }, action) =>
-  http.post(`${staffPath(tournamentId)}/rounds/${id}/${action}`, { updatedAt });
+export const reviewRound = (tournamentId, { id, version }, action) =>
+  http.post(`${staffPath(tournamentId)}/rounds/${id}/${action}`, { version });

@@ -19,6 +19,9 @@ export const fetchTournament = (tournamentId, signal) =>
 export const enterTournament = (tournamentId, key) =>
   http.post(`${tournamentPath(tournamentId)}/entries`, {}, withRequestKey(key));
 
+export const releasePlace = (tournamentId, key) =>
+  http.post(`${tournamentPath(tournamentId)}/entries/me/release`, {}, withRequestKey(key));
+
 export const withdrawEntry = (tournamentId, expectedRefundKRW, key) =>
   http.delete(`${tournamentPath(tournamentId)}/entries/me`, {
     params: { expectedRefundKRW },

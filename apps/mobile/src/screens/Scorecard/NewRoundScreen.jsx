@@ -1,20 +1,19 @@
-import { mdiMapMarkerOutline } from '@mdi/js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { VenuePickerSheet } from '../../components/VenuePickerSheet';
+import { VenueChoice } from '../../components/VenueChoice';
 import { ROUTES } from '../../constants/routes.constants';
 import { useFormat } from '../../hooks/useFormat';
 import { CourseChoices } from './CourseChoices';
 import { LinkChoices } from './LinkChoices';
 import { PlayerChoices } from './PlayerChoices';
 import { RoundPage } from './RoundPage';
+import { useLeaveQuestion } from './useLeaveQuestion';
 import { useRoundForm } from './useRoundForm';
 
 /** Starts a round, linked to `reservationId` if given. With a `roundId`, edits that round's details. */
@@ -50,8 +49,14 @@ function RoundForm({ title, saveLabel, round, reservationId, onSaved }) {
   const { t } = useTranslation('scorecard');
   const format = useFormat();
   const form = useRoundForm({ round, reservationId });
+  const leaving = useLeaveQuestion(form.hasUnsavedWork);
   const missing =
     (!form.venue && t('form.chooseVenue')) || (!form.course && t('form.chooseCourse'));
+
+  function save() {
+    leaving.markSaved();
+    onSaved(form.save());
+  }
 
   return (
     <Page
@@ -61,7 +66,7 @@ function RoundForm({ title, saveLabel, round, reservationId, onSaved }) {
           testID="round-start"
           label={missing || saveLabel}
           disabled={Boolean(missing)}
-          onPress={() => onSaved(form.save())}
+          onPress={save}
         />
       }
     >
@@ -90,37 +95,21 @@ function RoundForm({ title, saveLabel, round, reservationId, onSaved }) {
       >
         {form.mismatch && <Notice tone="waiting" message={t(`form.mismatch.${form.mismatch}`)} />}
       </LinkChoices>
-      {!form.booking && <VenueChoice form={form} />}
+      {!form.booking && (
+        <Section title={t('form.venue')}>
+          <RowGroup>
+            <VenueChoice
+              venueId={form.venue?.id}
+              unlistedName={form.venue?.name}
+              onChange={(venueId) => form.choose({ venueId })}
+            />
+          </RowGroup>
+        </Section>
+      )}
       <CourseChoices form={form} />
       {form.holes < round?.holes && <Notice tone="waiting" message={t('form.dropsBackNine')} />}
       <PlayerChoices form={form} />
+      <ConfirmDialog {...leaving.dialog} />
     </Page>
-  );
-}
-
-function VenueChoice({ form }) {
-  const { t } = useTranslation('scorecard');
-  const [picking, setPicking] = useState(false);
-
-  return (
-    <Section title={t('form.venue')}>
-      <RowGroup>
-        <ListRow
-          testID="round-venue"
-          icon={mdiMapMarkerOutline}
-          title={form.venue?.name ?? t('form.chooseVenue')}
-          onPress={() => setPicking(true)}
-        />
-      </RowGroup>
-      <VenuePickerSheet
-        visible={picking}
-        selectedId={form.venue?.id}
-        onDismiss={() => setPicking(false)}
-        onSelect={(venue) => {
-          form.choose({ venueId: venue.id });
-          setPicking(false);
-        }}
-      />
-    </Section>
   );
 }

@@ -28,8 +28,10 @@ export function useRoundForm({ round, reservationId }) {
   const user = useAccount();
   const now = useServerNow();
   const [id] = useState(() => round?.id ?? newUuid());
-  const [chosen, setChosen] = useState(round ?? { reservationId, players: [memberLine(user)] });
-  const choose = (changes) => setChosen((before) => ({ ...before, ...changes }));
+  const [changes, setChanges] = useState(null);
+  const choose = (more) => setChanges((before) => ({ ...before, ...more }));
+  // Laid over the round, not copied from it: a newer version may arrive while the form is open.
+  const chosen = { ...(round ?? { reservationId, players: [memberLine(user)] }), ...changes };
 
   const courses = useCourses();
   const venues = useVenueList().data;
@@ -57,6 +59,8 @@ export function useRoundForm({ round, reservationId }) {
     ...{ bookings, tournaments, courses, booking, tournament, venue, course, holes, players },
     mismatch:
       tournament && roundMismatch(tournament, { courseId: course?.id, holes, venueId, playedAt }),
+    // A new round's other choices take a tap each to make again.
+    hasUnsavedWork: round ? changes !== null : players.length > 1,
     choose,
     chooseTournament: (next) =>
       choose({

@@ -26,7 +26,7 @@ export function ResultForm({ tournament, entrant }) {
   const { t: scorecardText } = useTranslation('scorecard');
   const navigation = useNavigation();
   const format = useFormat();
-  const showToast = useToast();
+  const toast = useToast();
   const online = useOnline();
   const now = useServerNow();
   const { venueIds } = useAccount();
@@ -51,7 +51,7 @@ export function ResultForm({ tournament, entrant }) {
       onSuccess() {
         setAsking(false);
         saveDraft(undefined);
-        showToast(t('staff.form.done', { name }));
+        toast(t('staff.form.done', { name }));
         navigation.popTo(ROUTES.StaffResults, { tournamentId: tournament.id });
       },
     });

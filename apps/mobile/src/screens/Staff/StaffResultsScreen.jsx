@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AwaitedPage } from '../../components/AwaitedPage';
 import { Page } from '../../components/Page';
 import { TabStrip } from '../../components/TabStrip';
+import { useTournament } from '../../hooks/useTournaments';
 import { tournamentStyles as styles } from '../../styles/tournaments.styles';
-import { WithTournament } from '../Tournaments/WithTournament';
 import { EntrantList } from './EntrantList';
 import { SubmittedRounds } from './SubmittedRounds';
 import { TournamentPicker } from './TournamentPicker';
@@ -12,14 +13,18 @@ const VIEWS = ['entrants', 'rounds'];
 
 /** First the tournaments to pick from; with a `tournamentId`, its entrants and their rounds. */
 export function StaffResultsScreen({ route }) {
-  const { t } = useTranslation('tournaments');
-  const [view, setView] = useState('entrants');
   const tournamentId = route.params?.tournamentId;
-  if (!tournamentId) return <TournamentPicker />;
+  return tournamentId ? <TournamentResults tournamentId={tournamentId} /> : <TournamentPicker />;
+}
 
+function TournamentResults({ tournamentId }) {
+  const { t } = useTranslation('tournaments');
+  const query = useTournament(tournamentId);
+  const [view, setView] = useState('entrants');
   const List = view === 'entrants' ? EntrantList : SubmittedRounds;
+
   return (
-    <WithTournament tournamentId={tournamentId} title={t('staff.title')}>
+    <AwaitedPage query={query} title={t('staff.title')}>
       {({ name }) => (
         <Page scroll={false} title={name}>
           <TabStrip
@@ -31,6 +36,6 @@ export function StaffResultsScreen({ route }) {
           <List tournamentId={tournamentId} />
         </Page>
       )}
-    </WithTournament>
+    </AwaitedPage>
   );
 }

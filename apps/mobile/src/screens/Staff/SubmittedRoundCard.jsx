@@ -20,7 +20,7 @@ export function SubmittedRoundCard({ tournamentId, round }) {
   const { t: scorecardText } = useTranslation('scorecard');
   const format = useFormat();
   const online = useOnline();
-  const showToast = useToast();
+  const toast = useToast();
   const review = useReviewRound(tournamentId, round);
 
   const state = round.review ?? (round.verified ? 'booked' : 'waiting');
@@ -38,7 +38,7 @@ export function SubmittedRoundCard({ tournamentId, round }) {
     busy: review.isPending && review.variables === action,
     disabled: !online || review.isPending,
     onPress: () =>
-      review.mutate(action, { onSuccess: () => showToast(t(`staff.rounds.${action}.done`)) }),
+      review.mutate(action, { onSuccess: () => toast(t(`staff.rounds.${action}.done`)) }),
   });
 
   return (

@@ -1,13 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@screen-park-golf/domain/time';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { PrevNext } from '../../components/PrevNext';
-import { VenuePickerSheet } from '../../components/VenuePickerSheet';
+import { RowGroup } from '../../components/RowGroup';
+import { VenueChoice } from '../../components/VenueChoice';
 import { nearestPlayTime } from '../../helpers/tournament.helper';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
-import { VenueChoice } from '../Tournaments/VenueChoice';
 
 const TIME_STEP_MS = 30 * MINUTE_MS;
 
@@ -16,7 +15,6 @@ export function WhereAndWhen({ tournament, draft, now, onChange }) {
   const { t } = useTranslation('tournaments');
   const format = useFormat();
   const { role, venueIds } = useAccount();
-  const [picking, setPicking] = useState(false);
 
   function arrow(name, stepMs) {
     const playedAt = nearestPlayTime(tournament, draft.playedAt + stepMs, now);
@@ -27,18 +25,19 @@ export function WhereAndWhen({ tournament, draft, now, onChange }) {
     };
   }
 
-  function pick({ id }) {
-    setPicking(false);
-    onChange({ venueId: id });
-  }
-
   return (
     <>
       <AppText variant="label" tone="secondary">
         {t('staff.form.played')}
       </AppText>
       {tournament.scope === 'national' && (
-        <VenueChoice venueId={draft.venueId} onPress={() => setPicking(true)} />
+        <RowGroup>
+          <VenueChoice
+            venueId={draft.venueId}
+            venueIds={role === 'admin' ? undefined : venueIds}
+            onChange={(venueId) => onChange({ venueId })}
+          />
+        </RowGroup>
       )}
       <PrevNext
         value={format.date(draft.playedAt)}
@@ -49,13 +48,6 @@ export function WhereAndWhen({ tournament, draft, now, onChange }) {
         value={format.time(draft.playedAt)}
         previous={arrow('earlier', -TIME_STEP_MS)}
         next={arrow('later', TIME_STEP_MS)}
-      />
-      <VenuePickerSheet
-        visible={picking}
-        venueIds={role === 'admin' ? undefined : venueIds}
-        selectedId={draft.venueId}
-        onSelect={pick}
-        onDismiss={() => setPicking(false)}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { toMs } from '@screen-park-golf/domain/time';
 import { withdrawalRefund } from '@screen-park-golf/domain/tournaments';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { AwaitedPage } from '../../components/AwaitedPage';
 import { ROUTES } from '../../constants/routes.constants';
 import { isBeingChecked } from '../../helpers/reservationMoney.helper';
 import { useEnter, useStoreEntry } from '../../hooks/useEntry';
@@ -10,10 +11,10 @@ import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useToast } from '../../hooks/useToast';
+import { useTournament } from '../../hooks/useTournaments';
 import { CheckoutFrame } from '../Checkout/CheckoutFrame';
 import { TournamentDetailScreen } from './TournamentDetailScreen';
 import { TournamentFacts } from './TournamentFacts';
-import { WithTournament } from './WithTournament';
 
 const FACTS = ['period', 'place', 'course'];
 const NO_WAY_IN = ['tournament_full', 'registration_closed'];
@@ -21,10 +22,11 @@ const NO_WAY_IN = ['tournament_full', 'registration_closed'];
 export function EntryCheckoutScreen({ navigation, route }) {
   const { t } = useTranslation('tournaments');
   const { tournamentId } = route.params;
+  const query = useTournament(tournamentId);
   const leave = () => navigation.popTo(ROUTES.TournamentDetail, { tournamentId });
 
   return (
-    <WithTournament tournamentId={tournamentId} title={t('checkout.title')}>
+    <AwaitedPage query={query} title={t('checkout.title')}>
       {(tournament) =>
         // A link can lead here a player who has no entry to pay for.
         tournament.myEntry?.feeKRW > 0 ? (
@@ -33,7 +35,7 @@ export function EntryCheckoutScreen({ navigation, route }) {
           <TournamentDetailScreen route={route} />
         )
       }
-    </WithTournament>
+    </AwaitedPage>
   );
 }
 
@@ -55,7 +57,7 @@ function useReentry(tournament, onLeave) {
 function EntryCheckout({ tournament, onLeave }) {
   const { t } = useTranslation('tournaments');
   const format = useFormat();
-  const showToast = useToast();
+  const toast = useToast();
   const storeEntry = useStoreEntry();
   const renewal = useReentry(tournament, onLeave);
   const entry = tournament.myEntry;
@@ -63,7 +65,7 @@ function EntryCheckout({ tournament, onLeave }) {
 
   function showPaid(payment) {
     storeEntry({ ...entry, status: 'registered', netPaidKRW: payment.chargedKRW });
-    showToast(t('registered'));
+    toast(t('registered'));
     onLeave();
   }
 

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PrevNext } from '../../components/PrevNext';
+import { RowGroup } from '../../components/RowGroup';
+import { VenueChoice } from '../../components/VenueChoice';
 import { VenuePickerSheet } from '../../components/VenuePickerSheet';
 import { stepMonth } from '../../helpers/tournament.helper';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { layoutStyles } from '../../styles/layout.styles';
-import { VenueChoice } from './VenueChoice';
 import { ViewChips } from './ViewChips';
 
 /** Chooses a ranking: `board` is `{scope, venueId?, month}`. */
@@ -42,7 +43,11 @@ export function RankingFilters({ board, thisMonth, onChange }) {
         value={scope}
         onChange={chooseScope}
       />
-      {scope === 'venue' && <VenueChoice venueId={venueId} onPress={() => setPicking(true)} />}
+      {scope === 'venue' && (
+        <RowGroup>
+          <VenueChoice venueId={venueId} onChange={showVenue} />
+        </RowGroup>
+      )}
       <PrevNext
         value={format.month(month)}
         previous={{ label: t('rankings.previousMonth'), onPress: moveMonth(-1) }}
@@ -57,7 +62,6 @@ export function RankingFilters({ board, thisMonth, onChange }) {
       </AppText>
       <VenuePickerSheet
         visible={picking}
-        selectedId={venueId}
         onSelect={({ id }) => showVenue(id)}
         onDismiss={() => setPicking(false)}
       />

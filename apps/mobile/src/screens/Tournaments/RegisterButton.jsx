@@ -11,7 +11,7 @@ import { ActionTrouble } from './ActionTrouble';
 export function RegisterButton({ tournament, held }) {
   const { t } = useTranslation('tournaments');
   const navigation = useNavigation();
-  const showToast = useToast();
+  const toast = useToast();
   const online = useOnline();
   const enter = useEnter(tournament);
   const { feeKRW } = held ? tournament.myEntry : tournament;
@@ -20,7 +20,7 @@ export function RegisterButton({ tournament, held }) {
     navigation.navigate(ROUTES.EntryCheckout, { tournamentId: tournament.id });
 
   function showEntry({ status }) {
-    if (status === 'registered') showToast(t('registered'));
+    if (status === 'registered') toast(t('registered'));
     else openCheckout();
   }
 

@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { AwaitedPage } from '../../components/AwaitedPage';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
+import { isBeingChecked } from '../../helpers/reservationMoney.helper';
 import { ownParticipation } from '../../helpers/tournament.helper';
 import { useRefreshVisible } from '../../hooks/useRefreshVisible';
 import { useServerNow } from '../../hooks/useServerNow';
+import { useTournament } from '../../hooks/useTournaments';
 import { ParticipationNotice } from './ParticipationNotice';
 import { RegisterButton } from './RegisterButton';
+import { ReleasePlaceButton } from './ReleasePlaceButton';
 import { Standings } from './Standings';
 import { TournamentFacts } from './TournamentFacts';
 import { WithdrawButton } from './WithdrawButton';
-import { WithTournament } from './WithTournament';
 
 const FACTS = ['period', 'place', 'course', 'fee', 'entrants'];
 const WITH_BUTTON = ['open', 'pending_payment'];
 
 export function TournamentDetailScreen({ route }) {
   const { t } = useTranslation('tournaments');
+  const query = useTournament(route.params.tournamentId);
 
   return (
-    <WithTournament tournamentId={route.params.tournamentId} title={t('detail.title')}>
+    <AwaitedPage query={query} title={t('detail.title')}>
       {(tournament) => <TournamentDetail key={tournament.id} tournament={tournament} />}
-    </WithTournament>
+    </AwaitedPage>
   );
 }
 
@@ -31,6 +35,8 @@ function TournamentDetail({ tournament }) {
   const held = tournament.myEntry?.status === 'pending_payment';
   const now = useServerNow(held ? 1000 : undefined);
   const participation = ownParticipation(tournament, now);
+  const releasable =
+    participation === 'pending_payment' && !tournament.myEntry.payments.some(isBeingChecked);
 
   return (
     <Page
@@ -44,6 +50,7 @@ function TournamentDetail({ tournament }) {
       }
     >
       <ParticipationNotice tournament={tournament} participation={participation} />
+      {releasable && <ReleasePlaceButton tournament={tournament} />}
       <TournamentFacts tournament={tournament} facts={FACTS} />
       <Card title={t('detail.rules')}>
         {tournament.rules && <AppText>{tournament.rules}</AppText>}

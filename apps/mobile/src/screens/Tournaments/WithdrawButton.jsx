@@ -13,7 +13,7 @@ import { ActionTrouble } from './ActionTrouble';
 /** Withdraws a registered player, after showing what they would get back. */
 export function WithdrawButton({ tournament }) {
   const { t } = useTranslation('tournaments');
-  const showToast = useToast();
+  const toast = useToast();
   const online = useOnline();
   const now = useServerNow(1000);
   const withdraw = useWithdraw(tournament);
@@ -21,8 +21,7 @@ export function WithdrawButton({ tournament }) {
   const paidKRW = tournament.myEntry.netPaidKRW;
   const refundKRW = withdrawalRefund(tournament, paidKRW, now);
 
-  const confirm = () =>
-    withdraw.mutate(refundKRW, { onSuccess: () => showToast(t('withdraw.done')) });
+  const confirm = () => withdraw.mutate(refundKRW, { onSuccess: () => toast(t('withdraw.done')) });
 
   function dismiss() {
     setAsking(false);

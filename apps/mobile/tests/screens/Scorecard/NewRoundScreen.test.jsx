@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { unsentRounds } from '../../../src/services/unsentRounds';
 import { setOnline } from '../../support/device';
-import { fakeApi, noAnswer, page, refusal } from '../../support/fakeApi';
+import { deferred, fakeApi, noAnswer, page, refusal } from '../../support/fakeApi';
 import { aLine, aRound, PARS, serveRounds } from '../../support/fakeRounds';
 import { aReservation, aUser } from '../../support/records';
 import { currentRoute, renderApp, settle } from '../../support/renderApp';
@@ -44,7 +44,7 @@ test('the button names what is still to choose', async () => {
   const button = () => screen.getByTestId('round-start');
   expect(button()).toBeDisabled();
   expect(button()).toHaveTextContent('매장을 골라 주세요');
-  fireEvent.press(screen.getByTestId('round-venue'));
+  fireEvent.press(screen.getByTestId('venue-choice'));
   await pressText('시청점');
   expect(button()).toHaveTextContent('코스를 골라 주세요');
   await pressText('솔바람 코스');
@@ -79,6 +79,42 @@ test('takes members by nickname and guests by name, up to four players', async (
     '김손님',
     '이손님',
   ]);
+});
+
+describe('going back', () => {
+  async function goBack() {
+    fireEvent.press(screen.getByRole('button', { name: '뒤로' }));
+    await settle();
+  }
+
+  test('asks nothing before a companion is added', async () => {
+    await openForm();
+    await pressText('솔바람 코스');
+    await goBack();
+    expect(currentRoute().name).toBe(ROUTES.Home);
+  });
+
+  test('asks before companions are lost, and staying keeps them', async () => {
+    await openForm();
+    await addPlayer('guest', '김손님');
+    await sheetCloses();
+    await goBack();
+    await pressText('계속 입력하기');
+    expect(screen.getByText('김손님')).toBeOnTheScreen();
+
+    await goBack();
+    await pressText('저장하지 않고 나가기');
+    await settle();
+    expect(currentRoute().name).toBe(ROUTES.Home);
+    expect(unsentRounds()).toEqual({});
+  });
+
+  test("asks before a change to a round's details is lost", async () => {
+    await openForm({ roundId: 'round-1' });
+    await pressText('두 바퀴');
+    await goBack();
+    expect(await screen.findByText('저장하지 않고 나갈까요?')).toBeOnTheScreen();
+  });
 });
 
 test('links the booking that is under way, and warns of more players than it has', async () => {
@@ -128,4 +164,14 @@ test('editing the details keeps the date and the strokes', async () => {
     playedAt: aRound().playedAt,
     players: [aLine([...aLine().strokes, ...PARS.map(() => null)])],
   });
+});
+
+test('strokes from another phone that arrive during an edit are not written over', async () => {
+  const answer = deferred();
+  fakeApi.on('GET /rounds/round-1', answer.promise);
+  await openForm({ roundId: 'round-1' });
+  fireEvent.press(await screen.findByTestId('holes-9'));
+  answer.resolve(aRound({ updatedAt: '2027-01-06T00:00:00.000Z', players: [aLine(3)] }));
+  await settle();
+  expect(await save()).toMatchObject({ players: [aLine(3)] });
 });

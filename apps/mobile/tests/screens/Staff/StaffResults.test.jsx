@@ -4,6 +4,7 @@ import { setOnline } from '../../support/device';
 import { fakeApi, noAnswer, page, refusal } from '../../support/fakeApi';
 import { aLine, aRound, PARS } from '../../support/fakeRounds';
 import { aTournament, serveTournament } from '../../support/fakeTournaments';
+import { press } from '../../support/press';
 import { aUser } from '../../support/records';
 import { currentRoute, goTo, renderApp, restartApp } from '../../support/renderApp';
 
@@ -13,8 +14,6 @@ const CONFIRM = 'POST /staff/tournaments/:id/rounds/:roundId/confirm';
 
 const user = aUser({ role: 'staff', venueIds: ['venue-1'] });
 const entrant = { tournamentId: 'tournament-1', userId: 'user-2' };
-
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 
 async function enterPars(holes = PARS.length) {
   for (let hole = 1; hole <= holes; hole += 1) await press(`more-1-${hole}`);
@@ -94,11 +93,11 @@ test('after the end, a result is dated inside the period', async () => {
 });
 
 test('confirming names the version that staff saw, and an edit since is shown to them', async () => {
-  const seen = aRound();
+  const seen = aRound({ version: 'first' });
   fakeApi.on(CONFIRM, refusal(409, 'round_changed'));
   await openRounds(seen);
 
-  const edited = aRound({ updatedAt: '2027-01-06T00:59:00.000Z', players: [aLine(3)] });
+  const edited = aRound({ version: 'second', players: [aLine(3)] });
   fakeApi.on(ROUNDS, page([edited]));
   fireEvent.press(screen.getByText('결과 확정'));
   await screen.findByText(/타수를 고쳤어요/);
@@ -107,10 +106,7 @@ test('confirming names the version that staff saw, and an edit since is shown to
   fakeApi.on(CONFIRM, edited);
   fireEvent.press(screen.getByText('결과 확정'));
   await screen.findByText('결과를 확정했어요.');
-  expect(fakeApi.calls(CONFIRM).map(({ body }) => body.updatedAt)).toEqual([
-    seen.updatedAt,
-    edited.updatedAt,
-  ]);
+  expect(fakeApi.calls(CONFIRM).map(({ body }) => body.version)).toEqual(['first', 'second']);
 });
 
 test('a round that cannot count says why, and can only be rejected, while online', async () => {
@@ -121,9 +117,9 @@ test('a round that cannot count says why, and can only be rejected, while online
   expect(screen.queryByText('결과 확정')).toBeNull();
 
   await setOnline(false);
-  expect(screen.getByRole('button', { name: '인정하지 않기' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: '반려' })).toBeDisabled();
   await setOnline(true);
-  fireEvent.press(screen.getByText('인정하지 않기'));
+  fireEvent.press(screen.getByText('반려'));
   await waitFor(() => expect(fakeApi.calls(reject)).toHaveLength(1));
 });
 

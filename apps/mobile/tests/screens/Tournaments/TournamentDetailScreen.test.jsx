@@ -1,12 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
 import { fakeApi, noAnswer, refusal } from '../../support/fakeApi';
 import { aPayment, aRefund, openTill } from '../../support/fakeTill';
 import { aHeldEntry, aPaidEntry, aPlacing, serveTournament } from '../../support/fakeTournaments';
+import { press } from '../../support/press';
 import { currentRoute, renderApp } from '../../support/renderApp';
 
 const ENTER = 'POST /tournaments/:id/entries';
+const RELEASE = 'POST /tournaments/:id/entries/me/release';
 const WITHDRAW = 'DELETE /tournaments/:id/entries/me';
 const NOT_STARTED = { startsAt: '2027-01-10T09:00:00+09:00' };
 const LAPSED = aHeldEntry({
@@ -17,7 +19,6 @@ const LAPSED = aHeldEntry({
 
 const open = (route = ROUTES.TournamentDetail) =>
   renderApp({ route, params: { tournamentId: 'tournament-1' } });
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const status = () => screen.findByTestId('tournament-status');
 
 describe('registering', () => {
@@ -69,6 +70,27 @@ describe('registering', () => {
     await press('tournament-register');
     expect(await screen.findByTestId('checkout-warning')).toHaveTextContent(/돌려받지 못해요/);
     expect(fakeApi.calls(ENTER)).toEqual([]);
+  });
+
+  test.each([
+    [
+      'is given up for nothing',
+      aHeldEntry({ status: 'withdrawn' }),
+      /신청을 취소했어요/,
+      /받는 중/,
+    ],
+    ['that was paid for meanwhile stays', aPaidEntry(), /신청을 마쳤어요/, /신청 완료/],
+  ])('a held place %s', async (_, myEntry, toast, standing) => {
+    const change = serveTournament({ myEntry: aHeldEntry() });
+    fakeApi.on(RELEASE, () => change({ myEntry }).myEntry);
+    await open();
+
+    await press('tournament-release');
+    expect(await screen.findByText(toast)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByTestId('tournament-status')).toHaveTextContent(standing),
+    );
+    expect(screen.queryByTestId('tournament-release')).toBeNull();
   });
 
   test('a lapsed place is taken again from the checkout', async () => {
