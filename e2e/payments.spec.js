@@ -85,7 +85,9 @@ test.describe('checkout', () => {
   });
 
   test('an expired hold is taken again with one tap', async ({ page, demo }) => {
+    await page.setViewportSize({ width: 320, height: 480 });
     await letHoldLapse(page, demo);
+    await expect(page.getByTestId('checkout-renew')).toBeInViewport({ ratio: 1 });
     await page.getByTestId('checkout-renew').click();
     await pay(page);
     await expectConfirmation(page);

@@ -73,7 +73,10 @@ export function startsFor(day, choice, own, now) {
 export function offerFor(day, choice, own, now) {
   if (!day || !choice.start) return { kind: 'incomplete' };
 
-  const hold = own.holds.find((held) => isChoice(held, choice));
+  // A hold on a bay that has since closed cannot be paid for, only replaced.
+  const inOpenBay = ({ bayId }) =>
+    day.bays.some(({ id, status }) => id === bayId && status === 'open');
+  const hold = own.holds.find((held) => isChoice(held, choice) && inOpenBay(held));
   if (hold) return { kind: 'resume', hold, priceKRW: hold.priceKRW };
   if (own.original && isChoice(own.original, choice)) return { kind: 'unchanged' };
 

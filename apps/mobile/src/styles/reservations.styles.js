@@ -13,6 +13,7 @@ export const reservationStyles = StyleSheet.create({
   digits: { fontVariant: ['tabular-nums'] },
 
   unpaidCard: { borderColor: palette.waiting, backgroundColor: palette.waitingTint },
+  dateAndTimes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   sharedRowButton: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.md },
 
   listCard: { gap: 0, padding: 0, overflow: 'hidden' },

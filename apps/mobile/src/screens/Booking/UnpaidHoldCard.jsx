@@ -9,10 +9,10 @@ import { Notice } from '../../components/Notice';
 import { ROUTES } from '../../constants/routes.constants';
 import { unpaidHoldOf } from '../../helpers/reservation.helper';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useReleaseHold } from '../../hooks/useReservationWrites';
+import { useFormat } from '../../hooks/useFormat';
 import { useIsBeingPaid } from '../../hooks/useIsBeingPaid';
 import { useOnline } from '../../hooks/useOnline';
-import { useSlotText } from '../../hooks/useSlotText';
+import { useReleaseHold } from '../../hooks/useReservationWrites';
 import { useToast } from '../../hooks/useToast';
 import { layoutStyles } from '../../styles/layout.styles';
 import { reservationStyles as styles } from '../../styles/reservations.styles';
@@ -21,7 +21,7 @@ import { reservationStyles as styles } from '../../styles/reservations.styles';
 export function UnpaidHoldCard({ reservation, now }) {
   const { t } = useTranslation('reservations');
   const navigation = useNavigation();
-  const slotText = useSlotText();
+  const format = useFormat();
   const errorText = useErrorText('reservations');
   const showToast = useToast();
   const online = useOnline();
@@ -44,7 +44,10 @@ export function UnpaidHoldCard({ reservation, now }) {
     <Card testID={`unpaid-${reservation.id}`} style={styles.unpaidCard}>
       <View style={layoutStyles.tightStack}>
         <AppText variant="subheading">{t(`${kind}.title`)}</AppText>
-        <AppText>{slotText(hold)}</AppText>
+        <View style={styles.dateAndTimes}>
+          <AppText>{format.date(hold.start)}</AppText>
+          <AppText>{format.timeRange(hold.start, hold.durationMin)}</AppText>
+        </View>
         <AppText tone="secondary">{`${reservation.venueName} · ${hold.bayName}`}</AppText>
         {!beingPaid && <HoldCountdown until={hold.holdExpiresAt} />}
       </View>

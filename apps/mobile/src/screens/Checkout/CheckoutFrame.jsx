@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useCheckout } from '../../hooks/useCheckout';
 import { useDemoOutcome } from '../../hooks/useDemoOutcome';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useServerConfig } from '../../hooks/useServerConfig';
 import { useTextScale } from '../../platform/textScale';
 import { checkoutStyles as styles } from '../../styles/checkout.styles';
@@ -16,7 +17,7 @@ import { PriceCard } from './PriceCard';
 const PAYABLE_STAGES = ['ready', 'retry', 'paying'];
 
 // On a shorter page, the terms and the button would leave no room for what is being bought.
-const MIN_HEIGHT_FOR_BOTTOM_BAR = 600;
+const MIN_HEIGHT_FOR_TERMS = 600;
 
 /**
  * A whole checkout screen for anything that is held and then paid for.
@@ -54,11 +55,13 @@ export function CheckoutFrame({
   const { data: config } = useServerConfig();
   const scrollRef = useRef(null);
   const { height } = useWindowDimensions();
-  const hasBottomBar = height / useTextScale() >= MIN_HEIGHT_FOR_BOTTOM_BAR;
+  const hasRoomForTerms = height / useTextScale() >= MIN_HEIGHT_FOR_TERMS;
+  const largeText = useLargeText();
 
   const { failure, dueKRW } = checkout;
   const stage = demoOutcome.busy ? 'paying' : checkout.stage;
   const payable = PAYABLE_STAGES.includes(stage);
+  const hasBottomBar = hasRoomForTerms || (!payable && !largeText);
 
   useEffect(() => {
     if (stage !== 'paying') scrollRef.current?.scrollTo({ y: 0, animated: false });

@@ -13,7 +13,7 @@ import {
   tapNamed,
 } from '../../support/fakeBays';
 import { anUnpaidHold } from '../../support/fakeTill';
-import { NOW } from '../../support/records';
+import { aVenue, NOW } from '../../support/records';
 import { currentRoute, goTo, restartApp } from '../../support/renderApp';
 
 const byId = (testID) => screen.getByTestId(testID);
@@ -217,6 +217,19 @@ describe("the player's own hold", () => {
     await expectCheckoutOf('hold-2');
     expect(releases()).toHaveLength(0);
     expect(holdsSent()[1].body.bayId).toBe('bay-2');
+  });
+
+  test('on a bay that has closed since is replaced, not resumed', async () => {
+    const [first, second] = aVenue().bays;
+    serveBays({
+      reservations: [anUnpaidHold()],
+      bays: [{ ...first, status: 'maintenance' }, second],
+    });
+    await chooseFridayAtTwo();
+    await tap('booking-continue', 'hold-replace');
+
+    await expectCheckoutOf('hold-1');
+    expect(holdsSent()[0].body.bayId).toBe('bay-2');
   });
 
   test('is neither released nor replaced while its payment is being checked', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
 import { camera } from 'react-native-maps';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { appExtra } from '../../../src/platform/appInfo';
@@ -268,4 +268,15 @@ describe('the venue list', () => {
     fireEvent.press(retry);
     expect(await screen.findByText('아직 문을 연 매장이 없어요')).toBeVisible();
   });
+});
+
+it('covers the map during a search without `display: none`, under which iOS destroys it', async () => {
+  await openMap();
+  type('부산');
+
+  expect(screen.queryByTestId('native-map')).toBeNull();
+  const map = screen.getByTestId('native-map', { includeHiddenElements: true });
+  for (let view = map; view; view = view.parent) {
+    expect(StyleSheet.flatten(view.props.style)?.display).not.toBe('none');
+  }
 });

@@ -16,7 +16,7 @@ describe('Reservations', () => {
     serveBays({ reservations: [aReservation(), anUnpaidHold({ id: 'held', start: at('17:00') })] });
     await openList();
 
-    expect(await row('reservation-1')).toHaveTextContent(/예약 확정.*예약 번호 482 913/);
+    expect(await row('reservation-1')).toHaveTextContent(/예약 확정.*예약번호 482 913/);
     const [first] = screen.getAllByTestId(/^(unpaid-held|reservation-reservation-1)$/);
     expect(first).toHaveTextContent(/남은 결제 시간(10:0|9:5)/);
     await tapNamed('button', '결제 · 18,000원');
