@@ -26,6 +26,7 @@ test('shows the code and the recap with a success haptic, then leads to Upcoming
   expect(await screen.findByTestId('booking-code')).toHaveTextContent('482 913');
   expect(screen.getByText('1번 타석 · 1시간 30분 · 2명')).toBeOnTheScreen();
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
+  expect(await screen.findByTestId('directions-go')).toBeOnTheScreen();
   await tap('confirmed-done');
   expect(await screen.findByTestId('reservations-upcoming')).toBeSelected();
 });

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@screen-park-golf/domain/time';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { setOnline } from '../../support/device';
@@ -64,6 +66,16 @@ describe('before paying', () => {
     await moveClock('2027-01-06T01:08:01.000Z');
 
     expect(screen.getByTestId('checkout-countdown')).toHaveTextContent(/1:\d\d$/);
+  });
+
+  test('is right at once after minutes in the background, where no timer runs', async () => {
+    await openCheckout();
+    await setOnline(false);
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 7.5 * MINUTE_MS);
+    act(() => [false, true].forEach((focused) => focusManager.setFocused(focused)));
+    later.mockRestore();
+
+    expect(screen.getByTestId('checkout-countdown')).toHaveTextContent(/[^\d][12]:\d\d$/);
   });
 
   test('outside the demo, says that it is a test payment but offers no outcomes', async () => {
