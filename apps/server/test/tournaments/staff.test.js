@@ -100,6 +100,8 @@ test('an edit cannot take from entrants what they entered for', async () => {
   const edit = (changes) => staff.patch(pathOf(tournament), changes);
 
   assertRefused(await edit({ courseId: (await addCourse(server.admin)).id }), 409, 'has_entrants');
+  assertRefused(await edit({ startsAt: kst('2027-01-09 00:00') }), 409, 'has_entrants');
+  bodyOf(await edit({ startsAt: kst('2027-01-11 00:00') }));
   assertRefused(await edit({ maxEntrants: 1 }), 409, 'below_entrants');
   assertRefused(await edit({ status: 'finished' }), 409, 'not_started');
 });

@@ -57,6 +57,16 @@ function assertFairToEntrants({ tournament, now }, fields) {
   if (field) {
     throw conflict('has_entrants', `${field} cannot change once players have entered.`, { field });
   }
+  // Entrants agreed to a refund until the start that they were shown.
+  if (now < tournament.startsAt && fields.startsAt < tournament.startsAt) {
+    throw conflict(
+      'has_entrants',
+      'startsAt cannot be brought forward once players have entered.',
+      {
+        field: 'startsAt',
+      },
+    );
+  }
   if (fields.maxEntrants !== null && fields.maxEntrants < placesTaken) {
     throw conflict('below_entrants', `${placesTaken} places are already taken.`, { placesTaken });
   }
