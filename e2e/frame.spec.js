@@ -70,7 +70,8 @@ test('the second half of a double tap does not answer the dialog', async ({ page
   await page.getByTestId('profile-sign-out').hover();
   await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await page.getByTestId('profile-sign-out').click();
-  await page.getByTestId('dialog-confirm').click({ force: true });
+  await page.getByTestId('dialog-confirm').dblclick({ force: true });
+  expect(await page.evaluate(() => getSelection().type)).not.toBe('Range');
   await page.clock.resume();
 
   await page.getByTestId('dialog-dismiss').click();

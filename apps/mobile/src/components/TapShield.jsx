@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { overlayStyles as styles } from '../styles/overlay.styles';
 
 const DOUBLE_TAP_MS = 400;
 
@@ -16,5 +17,5 @@ export function TapShield() {
   }, []);
 
   // A view that draws nothing is otherwise left out on a phone.
-  return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return raised ? <View collapsable={false} style={styles.tapShield} /> : null;
 }

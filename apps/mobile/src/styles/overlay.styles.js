@@ -16,6 +16,8 @@ export const overlayStyles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // In a browser, a double click on it would select the whole page's text.
+  tapShield: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, userSelect: 'none' },
   dialog: { borderRadius: CORNER },
   dialogContent: { gap: space.md, padding: space.xl },
   dialogActions: { gap: space.sm, marginTop: space.sm },
