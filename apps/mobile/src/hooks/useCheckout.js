@@ -58,6 +58,8 @@ export function useCheckout({
     stage: paid ? 'paying' : checkoutStage({ attempt, failure, closed, capturing, timeIsUp }),
     failure,
     dueKRW,
-    pay: () => startPayment(purpose, refId, dueKRW, { termsVersion, screen: { name, params } }),
+    pay() {
+      startPayment(purpose, refId, dueKRW, { termsVersion, screen: { name, params } });
+    },
   };
 }

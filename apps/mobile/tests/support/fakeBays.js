@@ -7,12 +7,13 @@ import {
   summariseDay,
 } from '@screen-park-golf/domain/slots';
 import { koreanDate, toIso, toMs } from '@screen-park-golf/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ROUTES } from '../../src/constants/routes.constants';
 import { fakeApi, page, refusal } from './fakeApi';
 import { anUnpaidHold } from './fakeTill';
+import { press } from './press';
 import { aVenue, NOW } from './records';
-import { renderApp, settle } from './renderApp';
+import { renderApp } from './renderApp';
 
 export const FRIDAY = '2027-01-08';
 
@@ -91,17 +92,15 @@ export function serveBays({ reservations = [], holidays = {}, ...overrides } = {
   return { take, day, hold, reservations };
 }
 
-async function pressFound(finding) {
-  fireEvent.press(await finding);
-  await settle();
-}
-
 /** Waits for each test id in turn, and presses it. */
 export async function tap(...testIDs) {
-  for (const testID of testIDs) await pressFound(screen.findByTestId(testID));
+  for (const testID of testIDs) await press(testID);
 }
 
-export const tapNamed = (role, name) => pressFound(screen.findByRole(role, { name }));
+export async function tapNamed(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 export const openBooking = (params, device) =>
   renderApp({ route: ROUTES.Booking, params: { venueId: 'venue-1', ...params }, ...device });

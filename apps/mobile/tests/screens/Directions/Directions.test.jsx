@@ -7,6 +7,7 @@ import { DirectionsButton } from '../../../src/screens/Directions/DirectionsButt
 import { DirectionsPreferenceRow } from '../../../src/screens/Directions/DirectionsPreferenceRow';
 import { setOnline, storedText } from '../../support/device';
 import { fakeApi, noAnswer } from '../../support/fakeApi';
+import { press } from '../../support/press';
 import { aVenue } from '../../support/records';
 import { currentRoute, renderApp, renderInApp, restartApp } from '../../support/renderApp';
 import { positionAt, setWhereabouts } from '../../support/whereabouts';
@@ -71,17 +72,12 @@ const openOnly = (opens) =>
     if (!opens(url)) throw new Error(`No app opens ${url}`);
   });
 
-async function tap(testID) {
-  const control = await screen.findByTestId(testID);
-  await act(async () => fireEvent.press(control));
-}
-
 const tapText = (text) => act(async () => fireEvent.press(screen.getByText(text)));
 
 async function chooseFrom(opener, app, mode) {
-  await tap(opener);
-  await tap(`mode-${mode}`);
-  await tap(`map-app-${app}`);
+  await press(opener);
+  await press(`mode-${mode}`);
+  await press(`map-app-${app}`);
 }
 
 const choose = (app, mode) => chooseFrom('directions-go', app, mode);
@@ -105,15 +101,15 @@ describe('each app and mode', () => {
     expect(opened()).toEqual([url]);
 
     openOnly((attempt) => attempt !== url);
-    await tap('directions-go');
+    await press('directions-go');
     expect(opened()).toEqual([url, url, BROWSER[mode]]);
   });
 
   it('offers each mode exactly the apps that can route it', async () => {
     await renderButton();
-    await tap('directions-go');
+    await press('directions-go');
     for (const mode of Object.keys(BROWSER)) {
-      await tap(`mode-${mode}`);
+      await press(`mode-${mode}`);
       const able = routes.filter((route) => route[1] === mode).map(([app]) => app);
       expect(listedApps().sort()).toEqual(able.sort());
     }
@@ -125,11 +121,11 @@ describe('each app and mode', () => {
       return url.startsWith('tmap:');
     });
     await renderButton();
-    await tap('directions-go');
+    await press('directions-go');
     expect(listedApps()[0]).toBe('tmap');
     expect(within(screen.getByTestId('map-app-tmap')).getByText('설치되어 있어요')).toBeVisible();
 
-    await tap('map-app-naver');
+    await press('map-app-naver');
     expect(opened()).toEqual([naver('car')]);
   });
 
@@ -149,7 +145,7 @@ describe('the remembered choice', () => {
     await restartApp({ link: 'screenparkgolf://venues/venue-1' });
 
     expect(await screen.findByText('네이버 지도 · 대중교통')).toBeVisible();
-    await tap('directions-go');
+    await press('directions-go');
     expect(opened()).toEqual([naver('public'), naver('public')]);
     expect(screen.queryByTestId('directions-sheet')).toBeNull();
   });
@@ -157,9 +153,9 @@ describe('the remembered choice', () => {
   it('can be changed beside the button', async () => {
     await renderButton();
     await choose('naver', 'walk');
-    await tap('directions-change');
+    await press('directions-change');
     expect(screen.getByTestId('mode-walk')).toBeChecked();
-    await tap('map-app-kakao');
+    await press('map-app-kakao');
     expect(screen.getByText('카카오맵 · 도보')).toBeVisible();
   });
 
@@ -173,7 +169,7 @@ describe('the remembered choice', () => {
     await chooseFrom('directions-preference', 'tmap', 'car');
     expect(await screen.findByTestId('directions-go')).toHaveTextContent(/티맵 · 자동차/);
 
-    await tap('directions-preference');
+    await press('directions-preference');
     await tapText('선택 지우기');
     expect(screen.getByTestId('directions-go')).toHaveTextContent('길찾기');
     expect(opened()).toEqual([]);
@@ -205,16 +201,16 @@ describe('when an app does not open', () => {
     await renderButton();
     await choose('naver', 'car');
     openOnly(browserOnly);
-    await tap('directions-go');
+    await press('directions-go');
     expect(screen.getByText(/네이버 지도 실행이 안 돼요/)).toBeVisible();
     fireEvent.press(screen.getByLabelText('닫기'));
 
-    await tap('directions-go');
+    await press('directions-go');
     expect(screen.queryByTestId('directions-sheet')).toBeNull();
     expect(screen.getByText('브라우저 · 자동차')).toBeVisible();
 
     openOnly(() => true);
-    await tap('directions-go');
+    await press('directions-go');
     expect(screen.getByText('네이버 지도 · 자동차')).toBeVisible();
   });
 
@@ -231,7 +227,7 @@ describe('when an app does not open', () => {
 
   it('leads to the taxi card', async () => {
     await renderButton();
-    await tap('directions-go');
+    await press('directions-go');
     await tapText('택시용 주소');
     expect(currentRoute()).toEqual({ name: ROUTES.TaxiCard, params: { venueId: 'venue-1' } });
   });
