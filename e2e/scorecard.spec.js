@@ -66,6 +66,28 @@ test('acceptance check 8: a round entered offline is saved and then syncs', asyn
   expect(await rounds()).toMatchObject([{ complete: true, players: [{ strokes: PARS }] }]);
 });
 
+test('rounds entered offline in two tabs are both kept', async ({
+  page,
+  context,
+  demo,
+  openApp,
+}) => {
+  const { player, rounds } = await newGolfer(demo);
+  const tabs = [page, await context.newPage()];
+  for (const tab of tabs) {
+    await openApp({ page: tab, player, path: 'rounds' });
+    await tab.getByTestId('new-round').click();
+    await expect(tab.getByRole('radio', { name: COURSE })).toBeVisible();
+  }
+
+  await context.setOffline(true);
+  for (const tab of tabs) await playPars(tab, [0]);
+  for (const tab of tabs) await tab.close();
+  await context.setOffline(false);
+  await openApp({ page: await context.newPage(), player });
+  await expect.poll(rounds).toHaveLength(2);
+});
+
 test('acceptance check 9: a round with a blank hole is incomplete and ranks only once filled', async ({
   page,
   demo,

@@ -4,6 +4,23 @@ import { deviceStorage } from '../platform/deviceStorage';
 
 const stores = [];
 
+const unreadKeys = new Set();
+
+/** A player's data may exist nowhere else, so what could not be read is not written over. */
+const playerStorage = {
+  getItem(key) {
+    unreadKeys.delete(key);
+    return deviceStorage.getItem(key).catch(() => {
+      unreadKeys.add(key);
+      return null;
+    });
+  },
+  async setItem(key, value) {
+    if (unreadKeys.has(key)) throw new Error(`${key} could not be read at launch.`);
+    await deviceStorage.setItem(key, value);
+  },
+};
+
 const playerKey = (name, userId) => `${name}:${userId}`;
 
 /**
@@ -16,7 +33,7 @@ export function createDeviceStore(name, initializer, { perPlayer = false } = {})
   const store = create(
     persist(initializer, {
       name,
-      storage: createJSONStorage(() => deviceStorage),
+      storage: createJSONStorage(() => (perPlayer ? playerStorage : deviceStorage)),
       skipHydration: true,
       // Over the initial state, not the current one, which may be the previous player's.
       merge: (stored) => ({ ...store.getInitialState(), ...stored }),

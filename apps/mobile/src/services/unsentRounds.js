@@ -1,5 +1,6 @@
 import { toIso, toMs } from '@screen-park-golf/domain/time';
 import { create } from 'zustand';
+import { onWriteByOtherTab } from '../platform/otherTabs';
 import { createDeviceStore } from './deviceStore';
 import { serverNow } from './serverClock';
 
@@ -11,6 +12,11 @@ export const useUnsentRounds = createDeviceStore('unsent-rounds', () => ({ round
   perPlayer: true,
 });
 useUnsentRounds.persist.setOptions({ version: FORMAT_VERSION });
+
+// Each write stores all the rounds, so a tab that missed another's would erase it.
+onWriteByOtherTab((key) => {
+  if (key === useUnsentRounds.persist.getOptions().name) useUnsentRounds.persist.rehydrate();
+});
 
 /** Whether the last write to the phone's storage failed. The rounds are still in memory then. */
 export const useStorageFailure = create(() => false);

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ROUTES } from '../../../src/constants/routes.constants';
 import { uploadWaitingRounds } from '../../../src/services/roundUploads';
 import { beginSession, endSession, forgetPlayer } from '../../../src/services/session';
-import { unsentRounds } from '../../../src/services/unsentRounds';
+import { keepRound, unsentRounds } from '../../../src/services/unsentRounds';
 import versionOne from '../../fixtures/unsent-rounds.v1.json';
 import { setOnline, storedText } from '../../support/device';
 import { deferred, fakeApi, noAnswer, refusal } from '../../support/fakeApi';
@@ -196,6 +196,21 @@ describe('storage in format 1', () => {
       { ...facts, players: players.map(({ nickname, ...line }) => line) },
     ]);
     expect(Object.keys(unsentRounds())).toEqual(['round-refused']);
+  });
+
+  test('is not written over after a launch that could not read it', async () => {
+    const read = AsyncStorage.getItem.getMockImplementation();
+    AsyncStorage.getItem.mockImplementation((key) =>
+      key === STORAGE_KEY ? Promise.reject(new Error('disk busy')) : read(key),
+    );
+    await launchWith();
+    AsyncStorage.getItem.mockImplementation(read);
+    await act(async () => keepRound(aRound()));
+    await openHoles();
+    expect(await screen.findByText(/휴대폰에 저장하지 못했어요/)).toBeOnTheScreen();
+
+    await restartApp();
+    expect(unsentRounds()).toEqual(stored);
   });
 
   test('is what the app writes today', async () => {
