@@ -13,7 +13,13 @@ class PreparingClient extends pg.Client {
     if (values.length > 0 && statementNames.size < MAX_PREPARED_STATEMENTS) {
       if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
     }
-    return super.query({ name: statementNames.get(text), text, values });
+    // Handing pg a Query spares it a slow copy of a config object for every statement.
+    return new Promise((resolve, reject) => {
+      const query = new pg.Query(text, values, (error, result) =>
+        error ? reject(error) : resolve(result),
+      );
+      super.query(Object.assign(query, { name: statementNames.get(text) }));
+    });
   }
 }
 

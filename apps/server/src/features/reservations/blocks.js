@@ -4,8 +4,8 @@ import { BLOCK_MIN } from '@screen-park-golf/domain/pricing';
 import { MINUTE_MS } from '@screen-park-golf/domain/time';
 import { assertWorksAt } from '../../http/access.js';
 import { invalid } from '../../http/errors.js';
-import { lockVenue, lockVenueOfBay } from '../venues/catalog.js';
-import { expireHolds, notBookable, occupying } from './occupancy.js';
+import { lockVenue } from '../venues/catalog.js';
+import { lockForBay, notBookable, occupying } from './occupancy.js';
 import { withTimes } from './present.js';
 
 /**
@@ -14,13 +14,12 @@ import { withTimes } from './present.js';
  * @param {object} input as parsed by the domain's `blockInput`
  */
 export async function blockBay({ clock }, trx, user, { start, ...input }) {
-  const venue = await lockVenueOfBay(trx, input.bayId);
+  const venue = await lockForBay(trx, input.bayId, clock.now());
   assertWorksAt(user, venue.id);
   const now = clock.now();
   if (start % (BLOCK_MIN * MINUTE_MS) !== 0) throw invalid('start', 'must be on :00 or :30');
   if (endOf({ start, durationMin: input.durationMin }) <= now) throw notBookable('past');
 
-  await expireHolds(trx, venue.id, now);
   const block = await occupying(
     trx
       .insertInto('blocks')

@@ -6,7 +6,7 @@ import {
 } from '@screen-park-golf/domain/cancellation';
 import { assertAmountShown, conflict } from '../../http/errors.js';
 import { refundNewestFirst } from '../payments/refunds.js';
-import { expireHolds, notBookable, occupying, quoteSlot } from './occupancy.js';
+import { lockAndExpire, notBookable, occupying, quoteSlot } from './occupancy.js';
 
 /** Frees the slot that a reservation's unpaid change holds, if it has one. */
 export const dropPendingChange = (trx, reservationId) =>
@@ -60,7 +60,7 @@ export async function changeReservation(trx, { venue, reservation, now }, input)
   const differenceKRW = changeDifference(reservation, { ...wanted, ...price });
   assertAmountShown(expectedDifferenceKRW, differenceKRW, 'differenceKRW');
 
-  await expireHolds(trx, venue.id, now);
+  await lockAndExpire(trx, venue.id, now);
   await dropPendingChange(trx, reservation.id);
   const unchanged =
     hasSameTimes(reservation, wanted) &&

@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import { HOLD_MS, MAX_LIVE_HOLDS } from '@screen-park-golf/domain/booking';
 import { HOUR_MS } from '@screen-park-golf/domain/time';
 import { conflict } from '../../http/errors.js';
-import { lockVenueOfBay } from '../venues/catalog.js';
-import { expireHolds, occupying, quoteSlot } from './occupancy.js';
+import { lockForBay, occupying, quoteSlot } from './occupancy.js';
 import { presentReservation } from './present.js';
 
 /**
@@ -12,10 +11,9 @@ import { presentReservation } from './present.js';
  */
 export async function holdSlot({ clock }, trx, userId, slot) {
   const { bayId, start, durationMin, players } = slot;
-  const venue = await lockVenueOfBay(trx, bayId);
+  const venue = await lockForBay(trx, bayId, clock.now());
   const now = clock.now();
   const { blockPrices, priceKRW } = quoteSlot(venue, slot, now);
-  await expireHolds(trx, venue.id, now);
 
   const expiresAt = new Date(+now + HOLD_MS);
   // No live hold started an hour ago, and that bound lets the count skip the player's history.

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { lockVenue } from '../venues/catalog.js';
-import { expireHolds } from './occupancy.js';
+import { lockAndExpire } from './occupancy.js';
 import { endsAt } from './queries.js';
 
 // Reads already go by the clock. These jobs only bring the stored rows into line.
@@ -12,12 +11,7 @@ export async function expireAllHolds({ db, clock }) {
     union
     select venue_id from reservation_changes where status = 'pending' and held_until <= ${now}
   `.execute(db);
-  for (const { venueId } of rows) {
-    await db.transaction().execute(async (trx) => {
-      await lockVenue(trx, venueId);
-      await expireHolds(trx, venueId, now);
-    });
-  }
+  for (const { venueId } of rows) await lockAndExpire(db, venueId, now);
 }
 
 export function completeReservations({ db, clock }) {

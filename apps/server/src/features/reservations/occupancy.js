@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { quoteBooking } from '@screen-park-golf/domain/slots';
 import { EXCLUSION_VIOLATION } from '../../db/violations.js';
 import { conflict, unprocessable } from '../../http/errors.js';
+import { venueFrom, venueLock } from '../venues/catalog.js';
 
 const WHY_NOT_BOOKABLE = {
   past: 'The start must be in the future.',
@@ -36,15 +37,24 @@ export async function occupying(write) {
 }
 
 /**
- * Ends a locked venue's holds whose time is up. A constraint cannot read the clock, so this runs
- * before each write that takes a slot.
+ * As `lockVenue`, and in the same round trip ends the venue's holds whose time is up. A constraint
+ * cannot read the clock, so this runs before each write that takes a slot.
  */
-export const expireHolds = (trx, venueId, now) =>
-  sql`
-    with changes as (
+export function lockAndExpire(trx, venueId, now, what) {
+  const lapsed = sql`venue_id = (select id from venue) and held_until <= ${now}`;
+  const statement = sql`
+    with venue as (${venueLock(venueId)}),
+    changes as (
       update reservation_changes set status = 'expired', held_until = null
-      where status = 'pending' and venue_id = ${venueId} and held_until <= ${now})
-    update reservations
-    set status = 'cancelled', cancel_reason = 'expired', cancelled_at = held_until, held_until = null
-    where status = 'pending_payment' and venue_id = ${venueId} and held_until <= ${now}
-  `.execute(trx);
+      where status = 'pending' and ${lapsed}),
+    holds as (
+      update reservations
+      set status = 'cancelled', cancel_reason = 'expired', cancelled_at = held_until, held_until = null
+      where status = 'pending_payment' and ${lapsed})
+    select * from venue`;
+  return venueFrom(trx, statement, what);
+}
+
+/** Locks the venue of a bay that is about to be taken. */
+export const lockForBay = (trx, bayId, now) =>
+  lockAndExpire(trx, sql`(select venue_id from bays where id = ${bayId})`, now, 'bay');

@@ -49,12 +49,20 @@ export async function venueAt(db, { id, revision }) {
 /** The venue as this process last read it, which may be out of date. Check its `revision`. */
 export const lastKnownVenue = (db, id) => cache.get(id) ?? venueAt(db, { id });
 
-/** The venue as it is now. */
-export async function findVenue(db, id) {
-  const { rows } = await sql`select id, revision from venues where id = ${id}`.execute(db);
-  if (rows.length === 0) throw notFound('venue');
+/** Runs a statement that gives a venue's id and revision, and returns that venue. */
+export async function venueFrom(db, statement, what = 'venue') {
+  const { rows } = await statement.execute(db);
+  if (rows.length === 0) throw notFound(what);
   return venueAt(db, rows[0]);
 }
+
+/** The venue as it is now. */
+export const findVenue = (db, id) =>
+  venueFrom(db, sql`select id, revision from venues where id = ${id}`);
+
+/** SQL that locks a venue and gives its id and revision, for `lockVenue` or a larger statement. */
+export const venueLock = (id) =>
+  sql`select id, revision from venues where id = ${id} for no key update`;
 
 /**
  * Locks a venue for the rest of the transaction and returns it. Every write to its bookings or
@@ -62,12 +70,4 @@ export async function findVenue(db, id) {
  * @param {string | object} id the venue's id, or an SQL expression that gives it
  * @param {string} [what] what to report as not found
  */
-export async function lockVenue(trx, id, what = 'venue') {
-  const { rows } =
-    await sql`select id, revision from venues where id = ${id} for no key update`.execute(trx);
-  if (rows.length === 0) throw notFound(what);
-  return venueAt(trx, rows[0]);
-}
-
-export const lockVenueOfBay = (trx, bayId) =>
-  lockVenue(trx, sql`(select venue_id from bays where id = ${bayId})`, 'bay');
+export const lockVenue = (trx, id, what) => venueFrom(trx, venueLock(id), what);
