@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@screen-park-golf/domain/time';
 const ADDRESSES_REMEMBERED = 20_000;
 
 // Built once: @fastify/helmet would build it again for each request.
-const setSecurityHeaders = helmet({
+const setPageHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       // The shared scorecard is drawn into an image and read back.
@@ -19,6 +19,21 @@ const setSecurityHeaders = helmet({
     },
   },
 });
+
+// Data is never run or framed, so it needs only these, and is not slowed by the rest.
+const DATA_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
+const PAGE_ADDRESS = /^\/(app|admin)\b/;
+
+function setSecurityHeaders(request, reply, done) {
+  if (PAGE_ADDRESS.test(request.url)) return setPageHeaders(request.raw, reply.raw, done);
+  reply.headers(DATA_HEADERS);
+  done();
+}
 
 /** Counts in this process's memory, and before any token is looked up. */
 async function limitRate(app, perMinute) {
@@ -38,9 +53,7 @@ async function limitRate(app, perMinute) {
 
 /** Headers and limits that every response gets. */
 export async function secure(app, { settings: { corsOrigins, rateLimitPerMinute } }) {
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done),
-  );
+  app.addHook('onRequest', setSecurityHeaders);
   if (corsOrigins) {
     await app.register(cors, {
       origin: corsOrigins,
